@@ -1,1 +1,2 @@
+/** `undetermined` means that the system can still show its prompt. */
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';

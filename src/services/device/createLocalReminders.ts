@@ -12,7 +12,8 @@ function toPermissionStatus(
   permission: Notifications.NotificationPermissionsStatus,
 ): PermissionStatus {
   if (permission.granted) return 'granted';
-  return permission.status === 'undetermined' ? 'undetermined' : 'denied';
+  // Android 13 reports the status "denied" even before the first prompt.
+  return permission.canAskAgain ? 'undetermined' : 'denied';
 }
 
 /** iOS returns a date trigger as a relative interval, so the instant is kept in `data.at`. */
@@ -60,12 +61,12 @@ export function createLocalReminders(): Reminders {
 
     getPermission: async () => toPermissionStatus(await Notifications.getPermissionsAsync()),
 
-    requestPermission: async () =>
-      toPermissionStatus(
-        await Notifications.requestPermissionsAsync({
-          ios: { allowAlert: true, allowSound: true },
-        }),
-      ),
+    async requestPermission() {
+      const { granted } = await Notifications.requestPermissionsAsync({
+        ios: { allowAlert: true, allowSound: true },
+      });
+      return granted ? 'granted' : 'denied';
+    },
 
     // Android 13 shows the permission prompt only after a channel exists.
     async setChannelName(name) {
