@@ -1,0 +1,92 @@
+/** The plot tree, cadastral parcel ids, and what deleting a plot does to its entries. */
+import { sumDecimals } from '@/src/core/decimal';
+
+import { getQuarters } from './ground';
+import type { Entry, Plot, TreatedPlot } from './records';
+
+export interface PlotNode {
+  plot: Plot;
+  quarters: Plot[];
+}
+
+/** Commune (TERYT), precinct, an optional map sheet, and the parcel number. */
+const PARCEL_ID_PATTERN = /^\d{6}_\d\.\d{4}\.(?:AR_\d+\.)?\d+(?:\/\d+)*$/;
+
+/** Splits on commas, semicolons and line breaks, and drops blanks and duplicates. */
+export function parseParcelIds(text: string): string[] {
+  return [
+    ...new Set(
+      text
+        .split(/[,;\n]/)
+        .map((parcelId) => parcelId.trim())
+        .filter(Boolean),
+    ),
+  ];
+}
+
+export function isStandardParcelId(parcelId: string): boolean {
+  return PARCEL_ID_PATTERN.test(parcelId);
+}
+
+/** Nests quarters in the order of `plots`. A quarter whose parent is absent becomes a root. */
+export function buildPlotTree(plots: readonly Plot[]): PlotNode[] {
+  const rootIds = new Set(plots.filter(({ parentId }) => !parentId).map(({ id }) => id));
+  return plots
+    .filter(({ parentId }) => !parentId || !rootIds.has(parentId))
+    .map((plot) => ({ plot, quarters: rootIds.has(plot.id) ? getQuarters(plot.id, plots) : [] }));
+}
+
+export function getPlotWithQuarters(plot: Plot, plots: readonly Plot[]): Plot[] {
+  return [plot, ...getQuarters(plot.id, plots)];
+}
+
+/** Returns the changed records: archiving a plot archives its quarters. */
+export function archivePlot(plot: Plot, plots: readonly Plot[]): Plot[] {
+  return getPlotWithQuarters(plot, plots)
+    .filter(({ archived }) => !archived)
+    .map((changedPlot) => ({ ...changedPlot, archived: true }));
+}
+
+/** Returns the changed records: a plot returns with its quarters, and a quarter with its parent. */
+export function restorePlot(plot: Plot, plots: readonly Plot[]): Plot[] {
+  return [...plots.filter(({ id }) => id === plot.parentId), ...getPlotWithQuarters(plot, plots)]
+    .filter(({ archived }) => archived)
+    .map((changedPlot) => ({ ...changedPlot, archived: false }));
+}
+
+/** Returns the entries that name `plot` or one of its quarters. Any of them blocks its deletion. */
+export function findBlockingEntries(
+  plot: Plot,
+  plots: readonly Plot[],
+  entries: readonly Entry[],
+): Entry[] {
+  const plotIds = new Set(getPlotWithQuarters(plot, plots).map(({ id }) => id));
+  return entries.filter((entry) => entry.plotIds.some((plotId) => plotIds.has(plotId)));
+}
+
+/** A plan describes future work, so its rows for `target` merge and take the target's details. */
+function mergePlannedRows(treatedPlots: readonly TreatedPlot[], target: Plot): TreatedPlot[] {
+  const { id: plotId, name, crop, eppoCode, parcelIds, aidFieldLabel } = target;
+  const targetRows = treatedPlots.filter((row) => row.plotId === plotId);
+  const otherRows = treatedPlots.filter((row) => row.plotId !== plotId);
+  if (targetRows.length === 0) return otherRows;
+  const areaHa = sumDecimals(targetRows.map((row) => row.areaHa)).toString();
+  return [...otherRows, { plotId, areaHa, name, crop, eppoCode, parcelIds, aidFieldLabel }];
+}
+
+/**
+ * Links `entry` to `target` instead of `sourceIds`. The treated area never changes. A done or
+ * cancelled treatment keeps every snapshot row, so several rows may then share one `plotId`.
+ */
+export function reassignEntry(entry: Entry, sourceIds: ReadonlySet<string>, target: Plot): Entry {
+  const replaceId = (plotId: string): string => (sourceIds.has(plotId) ? target.id : plotId);
+  const plotIds = [...new Set(entry.plotIds.map(replaceId))];
+  if (!entry.treatment) return { ...entry, plotIds };
+
+  const rows = entry.treatment.treatedPlots.map((row) => ({
+    ...row,
+    plotId: replaceId(row.plotId),
+  }));
+  const treatedPlots = entry.status === 'planned' ? mergePlannedRows(rows, target) : rows;
+  return { ...entry, plotIds, treatment: { ...entry.treatment, treatedPlots } };
+}
