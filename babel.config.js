@@ -1,1 +1,5 @@
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // The label viewer needs pdf.js as text, to run it inside a WebView or an iframe.
+  plugins: [['inline-import', { extensions: ['.min.mjs'] }]],
+};
