@@ -1,0 +1,86 @@
+import { normalizeDose, type Dose, type NormalizedDose } from '../doses';
+import type { RegisterProduct } from '../records';
+import { findApplicableUses, type DoseLimit, type RegisterUse } from './registerUses';
+
+type UnknownCause = 'noLimit' | 'noWaterRate' | 'severalLimits';
+
+export type DoseCheck =
+  | { status: 'ok' }
+  | { status: 'unknown'; cause: UnknownCause; registerTexts: string[] }
+  | { status: 'warning'; crop: string; limit: DoseLimit };
+
+export interface DoseCheckInput {
+  dose: Dose;
+  waterLHa: string | null;
+  crops: readonly string[];
+  reason: string | null;
+}
+
+function haveSameMeasure(
+  { measure: first }: NormalizedDose,
+  { measure: second }: NormalizedDose,
+): boolean {
+  if (first === 'pcs' || second === 'pcs') return first === second;
+  return first === second || first === 'lOrKg' || second === 'lOrKg';
+}
+
+function isConvertibleByWaterRate(first: NormalizedDose, second: NormalizedDose): boolean {
+  const bases = [first.basis, second.basis];
+  return bases.includes('ha') && bases.includes('waterL');
+}
+
+function createUnknownCheck(cause: UnknownCause, uses: readonly RegisterUse[]): DoseCheck {
+  return {
+    status: 'unknown',
+    cause,
+    registerTexts: [...new Set(uses.map((use) => use.dose).filter(Boolean))],
+  };
+}
+
+function checkCropDose(product: RegisterProduct, crop: string, input: DoseCheckInput): DoseCheck {
+  const uses = findApplicableUses(product, crop, input.reason);
+  const dose = normalizeDose(input.dose, input.waterLHa);
+  const limits = uses
+    .flatMap((use) =>
+      use.maxDoses.map((limit) => ({
+        use,
+        limit,
+        normalized: normalizeDose(
+          { dose: limit.value, doseUnit: limit.unit, productName: product.name },
+          input.waterLHa,
+        ),
+      })),
+    )
+    .filter(({ normalized }) => haveSameMeasure(dose, normalized));
+  if (limits.some(({ normalized }) => isConvertibleByWaterRate(dose, normalized))) {
+    return createUnknownCheck('noWaterRate', uses);
+  }
+
+  const comparableLimits = limits
+    .filter(({ normalized }) => normalized.basis === dose.basis)
+    .sort((first, second) => first.normalized.value.comparedTo(second.normalized.value));
+  const lowest = comparableLimits[0];
+  const highest = comparableLimits.at(-1);
+  // A use without a comparable limit may allow more, or less, than the others.
+  const isEveryUseLimited = uses.every((use) =>
+    comparableLimits.some((limit) => limit.use === use),
+  );
+  if (!lowest || !highest || !isEveryUseLimited) return createUnknownCheck('noLimit', uses);
+
+  if (dose.value.gt(highest.normalized.value))
+    return { status: 'warning', crop, limit: highest.limit };
+  return dose.value.gt(lowest.normalized.value)
+    ? createUnknownCheck('severalLimits', uses)
+    : { status: 'ok' };
+}
+
+/** Returns the most severe result over `input.crops`. */
+export function checkDose(product: RegisterProduct, input: DoseCheckInput): DoseCheck {
+  const checks = input.crops.map((crop) => checkCropDose(product, crop, input));
+  return (
+    checks.find(({ status }) => status === 'warning') ??
+    checks.find(({ status }) => status === 'unknown') ??
+    checks[0] ??
+    createUnknownCheck('noLimit', [])
+  );
+}
