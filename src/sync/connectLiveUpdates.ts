@@ -1,0 +1,40 @@
+import { getBackoffDelayMs } from './backoff';
+
+/** A connection that lasted this long was accepted by the server, and resets the backoff. */
+const STABLE_CONNECTION_MS = 10_000;
+
+/**
+ * Calls `onChange` when the account's records change on the server, and after each connection,
+ * because changes made before it were not announced. Returns the function that disconnects.
+ */
+export function connectLiveUpdates(
+  apiUrl: string,
+  token: string,
+  onChange: () => void,
+): () => void {
+  let socket: WebSocket;
+  let failureCount = 0;
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function openSocket(): void {
+    let openedAt = Infinity;
+    socket = new WebSocket(`${apiUrl.replace(/^http/, 'ws')}/live`);
+    socket.onopen = () => {
+      openedAt = Date.now();
+      socket.send(JSON.stringify({ token }));
+      onChange();
+    };
+    socket.onmessage = onChange;
+    socket.onclose = () => {
+      failureCount = Date.now() - openedAt > STABLE_CONNECTION_MS ? 1 : failureCount + 1;
+      reconnectTimer = setTimeout(openSocket, getBackoffDelayMs(failureCount));
+    };
+  }
+
+  openSocket();
+  return () => {
+    clearTimeout(reconnectTimer);
+    socket.onopen = socket.onmessage = socket.onclose = null;
+    socket.close();
+  };
+}

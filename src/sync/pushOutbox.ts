@@ -1,0 +1,78 @@
+import type { LocalReplica } from './LocalReplica';
+import type { OutboxItem, QueuedVersion } from './Outbox';
+import { getRecordKey, getReferencedKeys, isSameVersion, type SyncedRecord } from './syncedRecords';
+import type { Refusal, SyncTransport } from './transport';
+
+/** Versions saved while `version` was in flight stay queued. */
+function removeVersion(item: OutboxItem, version: QueuedVersion): OutboxItem | null {
+  const versions = item.versions.filter((queued) => !isSameVersion(queued, version));
+  return versions.length > 0 ? { ...item, versions } : null;
+}
+
+function applyRefusal(item: OutboxItem, version: QueuedVersion, refusal: Refusal): OutboxItem {
+  // An invalid version that a later save has corrected must not hold the correction back.
+  const corrected = refusal.isPaymentRequired ? null : removeVersion(item, version);
+  return corrected ?? { ...item, refusal };
+}
+
+async function confirmVersion(
+  replica: LocalReplica,
+  version: QueuedVersion,
+  winner: SyncedRecord,
+): Promise<void> {
+  const key = getRecordKey(version);
+  const { entitlement } = replica.confirmed.checkpoint;
+  // The outbox stops counting a new entry here, before a pull brings the server's count.
+  const isCounted = version.kind === 'entries' && replica.snapshot.unsentByKey.get(key)?.isNew;
+  const checkpoint =
+    isCounted && entitlement
+      ? { entitlement: { ...entitlement, entriesUsed: entitlement.entriesUsed + 1 } }
+      : {};
+
+  // A crash between the two writes repeats the PUT, which is idempotent.
+  await replica.applyAndPublish(async () => {
+    await replica.confirmed.update({ records: [winner], checkpoint });
+    await replica.outbox.editItem(key, (item) => removeVersion(item, version));
+  });
+}
+
+/**
+ * Sends the queued versions in the order of their saves, each after the records it references.
+ * Returns the number of requests. Rejects at the first failure that is worth retrying.
+ */
+export async function pushOutbox(replica: LocalReplica, transport: SyncTransport): Promise<number> {
+  const { outbox, confirmed } = replica;
+  let requestCount = 0;
+
+  /** Returns false when the record is refused, gone, or waits for a refused reference. */
+  async function pushOldestVersion(key: string, dependentKeys: string[]): Promise<boolean> {
+    const item = outbox.items.get(key);
+    const version = item?.versions[0];
+    if (!version || item.refusal) return false;
+
+    const path = [...dependentKeys, key];
+    for (const referencedKey of getReferencedKeys(version)) {
+      if (path.includes(referencedKey)) continue;
+      while (outbox.items.has(referencedKey) && !confirmed.get(referencedKey)) {
+        if (!(await pushOldestVersion(referencedKey, path))) return false;
+      }
+    }
+
+    const result = await transport.pushRecord(version);
+    requestCount += 1;
+    if ('winner' in result) {
+      await confirmVersion(replica, version, result.winner);
+    } else {
+      await replica.applyAndPublish(() =>
+        outbox.editItem(key, (current) => applyRefusal(current, version, result.refusal)),
+      );
+    }
+    return true;
+  }
+
+  const versions = [...outbox.items.values()]
+    .flatMap((item) => item.versions)
+    .sort((left, right) => left.sequence - right.sequence);
+  for (const version of versions) await pushOldestVersion(getRecordKey(version), []);
+  return requestCount;
+}
