@@ -1,0 +1,14 @@
+from dev.fake_mailer import FakeMailer
+from dev.fake_weather import FakeWeatherProvider
+from kroplik.billing.verifiers import StoreVerifiers
+from kroplik.services import Services
+
+
+def create_fake_services(mailer: FakeMailer) -> Services:
+    """Return the stand-ins that the dev server and the tests hand to create_app."""
+    return Services(
+        mailer=mailer,
+        weather=FakeWeatherProvider(),
+        label_source=None,
+        store_verifiers=StoreVerifiers(),
+    )

@@ -1,0 +1,5 @@
+from typing import Protocol
+
+
+class LabelSource(Protocol):
+    async def fetch_label(self, url: str) -> bytes: ...

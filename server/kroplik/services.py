@@ -1,0 +1,30 @@
+"""The outside systems that the API calls, and their production implementations."""
+
+from dataclasses import dataclass
+
+from kroplik.billing.verifiers import StoreVerifiers
+from kroplik.mail.mailer import Mailer, SmtpMailer
+from kroplik.register.label_source import LabelSource
+from kroplik.settings import Settings, SmtpSettings
+from kroplik.weather.provider import OpenMeteoProvider, WeatherProvider
+
+
+@dataclass(frozen=True)
+class Services:
+    mailer: Mailer
+
+    weather: WeatherProvider | None
+
+    label_source: LabelSource | None
+
+    store_verifiers: StoreVerifiers
+
+
+def create_services(settings: Settings) -> Services:
+    weather_url = settings.weather_api_url
+    return Services(
+        mailer=SmtpMailer(SmtpSettings()),
+        weather=OpenMeteoProvider(str(weather_url)) if weather_url else None,
+        label_source=None,
+        store_verifiers=StoreVerifiers(),
+    )
