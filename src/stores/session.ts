@@ -145,7 +145,7 @@ export function startSession(sessionServices: SessionServices): Promise<void> {
 
 /** Resolves with the profile in the records store. Rejects with the API error or `StorageError`. */
 export async function signIn(email: string, code: string): Promise<void> {
-  const { data } = await api.verifyCode({ body: { email, code } });
+  const { data } = await api.verifySignInCode({ body: { email, code } });
   const session = { token: data.token, userId: data.userId, email: data.email };
 
   await changeSession(async () => {

@@ -14,7 +14,7 @@ interface Listing {
   storedCursor: string | null;
   nextSince: string | null;
   unlistedKeys: Set<string>;
-  isRestored: boolean;
+  isServerRestored: boolean;
 }
 
 export class Puller {
@@ -61,7 +61,7 @@ export class Puller {
 
     for (const synced of records) listing.unlistedKeys.delete(getRecordKey(synced));
     const removedKeys = page.hasMore ? [] : [...listing.unlistedKeys];
-    if (listing.isRestored) await this.requeueLostVersions(records, removedKeys);
+    if (listing.isServerRestored) await this.requeueLostVersions(records, removedKeys);
     await this.replica.updateConfirmed({
       records,
       removedKeys,
@@ -73,9 +73,9 @@ export class Puller {
   private startListing(page: SyncPage): void {
     const { confirmed } = this.replica;
     const keys = confirmed.listKeys();
-    const isRestored = page.isRestored || (this.listing?.isRestored ?? false);
+    const isServerRestored = page.isServerRestored || (this.listing?.isServerRestored ?? false);
     // A first sync has nothing to compare, so it stores each page's cursor and can resume.
-    const isFirstSync = !isRestored && keys.every((key) => key === PROFILE_KEY);
+    const isFirstSync = !isServerRestored && keys.every((key) => key === PROFILE_KEY);
     this.listing = isFirstSync
       ? null
       : {
@@ -83,7 +83,7 @@ export class Puller {
           // A failure to store this page repeats the request that started the listing.
           nextSince: this.listing?.nextSince ?? confirmed.checkpoint.cursor,
           unlistedKeys: new Set(keys),
-          isRestored,
+          isServerRestored,
         };
   }
 

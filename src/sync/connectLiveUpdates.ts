@@ -4,8 +4,8 @@ import { getBackoffDelayMs } from './backoff';
 const STABLE_CONNECTION_MS = 10_000;
 
 /**
- * Calls `onChange` when the account's records change on the server, and after each connection,
- * because changes made before it were not announced. Returns the function that disconnects.
+ * Calls `onChange` on each message. The server sends one on connection and one after each change
+ * to the account's records. Returns the function that disconnects.
  */
 export function connectLiveUpdates(
   apiUrl: string,
@@ -22,7 +22,6 @@ export function connectLiveUpdates(
     socket.onopen = () => {
       openedAt = Date.now();
       socket.send(JSON.stringify({ token }));
-      onChange();
     };
     socket.onmessage = onChange;
     socket.onclose = () => {

@@ -60,8 +60,17 @@ export function createHttpTransport(token: string, signal: AbortSignal): SyncTra
         data[kind].map((record) => ({ kind, record }) as SyncedRecord),
       );
       if (data.profile) records.push({ kind: 'profile', record: data.profile });
-      const { entitlement, nextSince, hasMore, remainingCount, isFullResync, isRestored } = data;
-      return { records, entitlement, nextSince, hasMore, remainingCount, isFullResync, isRestored };
+      const { entitlement, nextSince, hasMore, remainingCount, isFullResync, isServerRestored } =
+        data;
+      return {
+        records,
+        entitlement,
+        nextSince,
+        hasMore,
+        remainingCount,
+        isFullResync,
+        isServerRestored,
+      };
     },
 
     async pushRecord(synced) {

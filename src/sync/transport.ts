@@ -11,7 +11,7 @@ export interface SyncPage {
   /** This page starts a listing of every record that the server has. */
   isFullResync: boolean;
   /** The server was restored from a backup, so the listing may lack acknowledged writes. */
-  isRestored: boolean;
+  isServerRestored: boolean;
 }
 
 /** The server's reason for a 4xx response that a repeated request would also get. */

@@ -1,0 +1,300 @@
+import {
+  buildContractor,
+  buildEntry,
+  buildMyProduct,
+  buildPlot,
+  buildProductLine,
+  buildTreatment,
+} from '@/test/factories';
+import { ModelServer } from '@/test/sync/ModelServer';
+import { TestDevice } from '@/test/sync/TestDevice';
+
+let server;
+let phone;
+let laptop;
+
+beforeEach(async () => {
+  server = new ModelServer();
+  phone = await TestDevice.start(server);
+  laptop = await TestDevice.start(server);
+});
+
+async function saveAndShare(kind, record) {
+  await phone.save(kind, record);
+  await phone.synchronize();
+  await laptop.synchronize();
+  return phone.replica.view.get(kind, record.id);
+}
+
+function listNotes(entries) {
+  return entries.map((entry) => entry.notes).sort();
+}
+
+async function saveNotes(device, notesList) {
+  for (const notes of notesList) await device.save('entries', buildEntry({ notes }));
+}
+
+describe('push', () => {
+  test('keeps a record queued when its response is lost', async () => {
+    await phone.save('entries', buildEntry());
+    phone.lostResponseIndex = 1;
+
+    await expect(phone.synchronize()).rejects.toThrow('lost response');
+
+    expect(phone.unsentRecords).toHaveLength(1);
+  });
+
+  test('keeps an edit that was saved while the previous version was in flight', async () => {
+    const entry = buildEntry({ notes: 'first' });
+    await phone.save('entries', entry);
+    phone.onPushInFlight = () => phone.save('entries', { ...entry, notes: 'second' });
+
+    await phone.synchronize();
+
+    expect(listNotes(phone.snapshot.entries)).toEqual(['second']);
+    expect(phone.unsentRecords).toHaveLength(1);
+  });
+
+  test('sends every version saved offline, so that the history has each of them', async () => {
+    const entry = buildEntry();
+    for (const notes of ['a', 'b', 'c']) await phone.save('entries', { ...entry, notes });
+
+    await phone.synchronize();
+
+    expect(listNotes(server.history)).toEqual(['a', 'b']);
+  });
+
+  test('an edit from a device whose clock is a year slow wins over the version it changed', async () => {
+    const entry = await saveAndShare('entries', buildEntry({ notes: 'first' }));
+    laptop.clockOffsetMs = -365 * 86_400_000;
+
+    await laptop.save('entries', { ...entry, notes: 'second' });
+    await laptop.synchronize();
+
+    expect(listNotes(server.listRecords('entries'))).toEqual(['second']);
+  });
+
+  test('sends referenced records first, whatever the order of the saves', async () => {
+    const plot = buildPlot({ id: 'plot' });
+    const quarter = buildPlot({ id: 'quarter', parentId: 'plot' });
+    const productLines = [buildProductLine({ productRef: 'product' })];
+    const overrides = { id: 'spray', contractorId: 'contractor' };
+    await phone.save('entries', buildTreatment([quarter], { productLines }, overrides));
+    await phone.save('plots', quarter);
+    await phone.save('plots', plot);
+    await phone.save('products', buildMyProduct({ id: 'product' }));
+    await phone.save('contractors', buildContractor({ id: 'contractor' }));
+
+    await phone.synchronize();
+
+    expect(server.receivedKeys).toEqual([
+      'plots/plot',
+      'plots/quarter',
+      'products/product',
+      'contractors/contractor',
+      'entries/spray',
+    ]);
+  });
+
+  test('a plot deleted offline after its only entry stays deleted', async () => {
+    const plot = buildPlot();
+    const spray = buildTreatment([plot]);
+    await phone.save('plots', plot);
+    await phone.save('entries', spray);
+    await phone.delete('entries', spray);
+    await phone.delete('plots', plot);
+
+    await phone.synchronize();
+
+    expect(phone.snapshot.plots).toEqual([]);
+  });
+});
+
+describe('refusals', () => {
+  const plot = buildPlot({ name: 'invalid' });
+
+  beforeEach(async () => {
+    server.validateRecord = ({ record }) =>
+      record.name === 'invalid' ? 'validation_failed' : null;
+    await phone.save('plots', plot);
+    await phone.save('entries', buildTreatment([plot]));
+    await phone.save('entries', buildEntry({ notes: 'independent' }));
+    await phone.synchronize();
+  });
+
+  test('a refused record and the entry that references it stay on the device', async () => {
+    await phone.restart();
+
+    expect(phone.unsentRecords).toMatchObject([
+      { latest: { kind: 'plots' }, refusal: { code: 'validation_failed' } },
+      { latest: { kind: 'entries' }, refusal: null, blockedBy: { record: { id: plot.id } } },
+    ]);
+  });
+
+  test('a refusal does not hold back unrelated records', () => {
+    expect(listNotes(server.listRecords('entries'))).toEqual(['independent']);
+  });
+
+  test('a refused record is not sent again without a retry', async () => {
+    server.receivedKeys = [];
+
+    await phone.synchronize();
+
+    expect(server.receivedKeys).toEqual([]);
+  });
+
+  test('fixing a refused record sends it and the entry that waited for it', async () => {
+    await phone.save('plots', { ...plot, name: 'Sad' });
+
+    await phone.synchronize();
+
+    expect(phone.unsentRecords).toEqual([]);
+    expect(server.listRecords('entries')).toHaveLength(2);
+  });
+
+  test('discarding a refused edit shows the confirmed version again', async () => {
+    const contractor = await saveAndShare('contractors', buildContractor({ name: 'Nowak' }));
+    await phone.save('contractors', { ...contractor, name: 'invalid' });
+    await phone.synchronize();
+
+    await phone.replica.discard(`contractors/${contractor.id}`);
+
+    expect(phone.snapshot.contractors).toMatchObject([{ name: 'Nowak' }]);
+  });
+});
+
+describe('trial limit', () => {
+  beforeEach(() => {
+    server.status = 'trial';
+  });
+
+  test('rejects the fourth entry offline, also after a deletion and a restart', async () => {
+    await saveNotes(phone, ['a', 'b', 'c']);
+    await phone.delete('entries', phone.snapshot.entries[0]);
+    await phone.restart();
+
+    await expect(phone.save('entries', buildEntry())).rejects.toMatchObject({
+      name: 'TrialLimitError',
+    });
+  });
+
+  test('allows an edit at the limit', async () => {
+    await saveNotes(phone, ['a', 'b', 'c']);
+
+    await phone.save('entries', { ...phone.snapshot.entries[0], notes: 'edited' });
+
+    expect(listNotes(phone.snapshot.entries)).toEqual(['a', 'b', 'edited']);
+  });
+
+  test('counts an entry once when a pull returns it while it is still queued', async () => {
+    await phone.save('entries', buildEntry());
+    for (const attempt of [1, 2]) {
+      phone.lostResponseIndex = 1;
+      await expect(phone.synchronize()).rejects.toThrow('lost response');
+    }
+
+    expect(phone.snapshot.entitlement.entriesUsed).toBe(1);
+  });
+
+  test('keeps counting a sent entry when the pull after it fails', async () => {
+    await phone.save('entries', buildEntry());
+    phone.lostResponseIndex = 2;
+
+    await expect(phone.synchronize()).rejects.toThrow('lost response');
+
+    expect(phone.snapshot.entitlement.entriesUsed).toBe(1);
+  });
+
+  test('retries a 402 once the account is subscribed', async () => {
+    await saveNotes(phone, ['a', 'b', 'c']);
+    await saveNotes(laptop, ['d']);
+    await phone.synchronize();
+    await laptop.synchronize();
+    expect(laptop.unsentRecords).toMatchObject([{ refusal: { isPaymentRequired: true } }]);
+
+    server.status = 'active';
+    await laptop.synchronize();
+
+    expect(listNotes(server.listRecords('entries'))).toEqual(['a', 'b', 'c', 'd']);
+  });
+});
+
+describe('pull', () => {
+  beforeEach(async () => {
+    await phone.synchronize();
+    await saveNotes(phone, ['a', 'b', 'c', 'd', 'e', 'f', 'g']);
+    await phone.synchronize();
+  });
+
+  test('reports progress between pages', async () => {
+    await laptop.synchronize();
+
+    expect(laptop.progressReports).toEqual([
+      { receivedCount: 3, totalCount: 7 },
+      { receivedCount: 6, totalCount: 7 },
+      null,
+    ]);
+  });
+
+  test('an interrupted first sync resumes after a restart', async () => {
+    laptop.lostResponseIndex = 1;
+    await expect(laptop.synchronize()).rejects.toThrow('lost response');
+    await laptop.restart();
+    laptop.progressReports = [];
+
+    await laptop.synchronize();
+
+    expect(laptop.progressReports[0]).toEqual({ receivedCount: 3, totalCount: 4 });
+  });
+
+  test('a pull without changes writes nothing to storage', async () => {
+    phone.storage.failAfterWrites(0);
+
+    await expect(phone.synchronize()).resolves.toBeUndefined();
+  });
+
+  test('a full resync removes purged records and keeps the outbox', async () => {
+    await laptop.synchronize();
+    await laptop.save('entries', buildEntry({ notes: 'offline' }));
+    await phone.delete('entries', phone.snapshot.entries[0]);
+    await phone.synchronize();
+    server.purgeDeletedRecords();
+
+    await laptop.synchronize();
+
+    expect(listNotes(laptop.snapshot.entries)).toEqual(['a', 'b', 'c', 'd', 'e', 'f', 'offline']);
+  });
+});
+
+describe('a server restored from a backup', () => {
+  async function loseWritesOnServer() {
+    const entry = await saveAndShare('entries', buildEntry({ notes: 'old' }));
+    const backup = server.createBackup();
+    const plot = await saveAndShare('plots', buildPlot());
+    await saveAndShare('entries', { ...entry, notes: 'edited' });
+    await saveAndShare('entries', buildTreatment([plot], {}, { notes: 'created' }));
+    server.restoreBackup(backup);
+  }
+
+  test('receives the records and edits that it lost', async () => {
+    await loseWritesOnServer();
+
+    await phone.synchronize();
+
+    expect(listNotes(server.listRecords('entries'))).toEqual(['created', 'edited']);
+  });
+
+  test.each([0, 1, 2, 3, 4, 5, 6, 7, 8])(
+    'receives them when the device crashes after %i storage writes',
+    async (writeCount) => {
+      await loseWritesOnServer();
+      phone.storage.failAfterWrites(writeCount);
+      await expect(phone.synchronize()).rejects.toMatchObject({ name: 'StorageError' });
+
+      await phone.restart();
+      await phone.synchronize();
+
+      expect(listNotes(server.listRecords('entries'))).toEqual(['created', 'edited']);
+    },
+  );
+});
