@@ -1,0 +1,109 @@
+import BottomSheet, { BottomSheetView, useBottomSheetTimingConfigs } from '@gorhom/bottom-sheet';
+import { useState, type ReactNode } from 'react';
+import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles } from '@/src/core/theme/theme';
+import { MOTION_MS, SHADOW, SPACING } from '@/src/core/theme/tokens';
+
+interface BottomSheetModalProps {
+  label: string;
+  isTall: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+const HANDLE_HEIGHT = 20;
+
+function SheetHandle(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.handle}>
+      <View style={styles.handleBar} />
+    </View>
+  );
+}
+
+/**
+ * A bottom sheet inside a native Modal. Unlike a portal, the Modal keeps React context, takes
+ * Android's back button, and hides the screen behind it from screen readers.
+ */
+export function BottomSheetModal({
+  label,
+  isTall,
+  onClose,
+  children,
+}: BottomSheetModalProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const animationConfigs = useBottomSheetTimingConfigs({ duration: MOTION_MS });
+  // The window's height, less the keyboard's while it is open.
+  const [availableHeight, setAvailableHeight] = useState(useWindowDimensions().height);
+  const maxHeight = availableHeight - insets.top - HANDLE_HEIGHT - SPACING.xl;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.backdrop}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <View
+            style={styles.fill}
+            onLayout={({ nativeEvent }) => setAvailableHeight(nativeEvent.layout.height)}
+          >
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={onClose}
+              style={StyleSheet.absoluteFill}
+            />
+            <BottomSheet
+              enablePanDownToClose
+              enableContentPanningGesture={false}
+              animationConfigs={animationConfigs}
+              // By default the sheet is one "adjustable" element, which hides its content on iOS.
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+              backgroundComponent={null}
+              handleComponent={SheetHandle}
+              style={styles.sheet}
+              onClose={onClose}
+            >
+              <BottomSheetView>
+                <View
+                  style={{
+                    maxHeight,
+                    height: isTall ? maxHeight : undefined,
+                    paddingBottom: insets.bottom,
+                  }}
+                >
+                  {children}
+                </View>
+              </BottomSheetView>
+            </BottomSheet>
+          </View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  fill: { flex: 1 },
+  sheet: {
+    borderTopLeftRadius: SPACING.xl,
+    borderTopRightRadius: SPACING.xl,
+    backgroundColor: colors.background,
+    boxShadow: SHADOW,
+  },
+  handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  handleBar: { width: 40, height: 4, borderRadius: 2, backgroundColor: colors.borderStrong },
+}));

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+
+import { createStyles } from '@/src/core/theme/theme';
+import { RADIUS, SHADOW, SPACING } from '@/src/core/theme/tokens';
+
+interface CenteredModalProps {
+  label: string;
+  maxWidth: number;
+  isTall?: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** The frame of a dialog, and of a sheet in the wide layout. */
+export function CenteredModal({
+  label,
+  maxWidth,
+  isTall,
+  onClose,
+  children,
+}: CenteredModalProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <View style={styles.backdrop}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View style={[styles.panel, { maxWidth }, isTall && styles.tall]}>{children}</View>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  backdrop: {
+    flex: 1,
+    padding: SPACING.xl,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.backdrop,
+  },
+  panel: {
+    width: '100%',
+    maxHeight: '88%',
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+    boxShadow: SHADOW,
+  },
+  tall: { height: 680 },
+}));
