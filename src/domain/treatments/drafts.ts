@@ -4,7 +4,7 @@ import { createId } from '@/src/core/ids';
 
 import { getEntryTime } from '../entries';
 import type { Draft, Entry, EntryType, TreatmentDetail } from '../records';
-import { calculateReminderAt } from './transitions';
+import { getDefaultReminderAt } from '../reminders';
 
 const DEFAULT_TIME = '08:00';
 
@@ -22,7 +22,7 @@ export function createBlankDraft(
     type,
     status: isPlanned ? 'planned' : 'done',
     ...entryDate,
-    reminderAt: isPlanned ? calculateReminderAt(entryDate.date, reminderLeadMin) : null,
+    reminderAt: isPlanned ? getDefaultReminderAt(entryDate.date, reminderLeadMin) : null,
     plotIds: [],
     contractorId: null,
     notes: null,

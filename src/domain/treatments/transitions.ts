@@ -1,7 +1,8 @@
 /** The status changes of an entry of any type, and their effect on its reminder. */
-import { MINUTE_MS, toEntryDate, type WallClock } from '@/src/core/dates';
+import { toEntryDate, type WallClock } from '@/src/core/dates';
 
 import type { Entry, EntryStatus } from '../records';
+import { getDefaultReminderAt } from '../reminders';
 
 const NEXT_STATUSES: Record<EntryStatus, readonly EntryStatus[]> = {
   planned: ['done', 'cancelled'],
@@ -11,10 +12,6 @@ const NEXT_STATUSES: Record<EntryStatus, readonly EntryStatus[]> = {
 
 export function canChangeStatus(fromStatus: EntryStatus, toStatus: EntryStatus): boolean {
   return NEXT_STATUSES[fromStatus].includes(toStatus);
-}
-
-export function calculateReminderAt(entryInstant: string, reminderLeadMin: number): string {
-  return new Date(Date.parse(entryInstant) - reminderLeadMin * MINUTE_MS).toISOString();
 }
 
 function changeStatus(entry: Entry, status: EntryStatus): Entry {
@@ -35,7 +32,7 @@ export function cancelEntry(entry: Entry): Entry {
 
 /** The entry gets a reminder again if its reminder time is after `now`. */
 export function returnEntryToPlanned(entry: Entry, reminderLeadMin: number, now: Date): Entry {
-  const reminderAt = calculateReminderAt(entry.date, reminderLeadMin);
+  const reminderAt = getDefaultReminderAt(entry.date, reminderLeadMin);
   return {
     ...changeStatus(entry, 'planned'),
     reminderAt: new Date(reminderAt) > now ? reminderAt : null,

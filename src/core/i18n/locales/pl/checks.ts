@@ -1,1 +1,56 @@
-export const checks = {};
+export const checks = {
+  edition: 'Rejestr MRiRW, stan na {{day}}. Wiążąca jest etykieta.',
+  permit: {
+    gracePeriod: 'Zezwolenie wygasło {{permitExpiry}}, ale zapasy można zużyć do {{useByDate}}.',
+    expiredTitle: 'Tego środka nie wolno już stosować.',
+    expired: 'Zezwolenie wygasło, a termin stosowania minął {{day}}.',
+    withdrawnTitle: 'Środka nie ma już w rejestrze.',
+    withdrawn: 'Sprawdź, czy wolno go jeszcze stosować.',
+  },
+  crop: {
+    title: 'Uprawa spoza rejestracji.',
+    message: 'Rejestr nie wymienia dla tego środka: {{crops}}.',
+  },
+  dose: {
+    title: 'Dawka wyższa niż w rejestrze.',
+    message: '{{crop}}: najwyżej {{limit}}.',
+    noLimit: 'Dawki nie udało się porównać z rejestrem.',
+    noWaterRate: 'Wpisz ilość wody, aby porównać dawkę z rejestrem.',
+    severalLimits: 'Rejestr podaje kilka dawek. Sprawdź, która tu obowiązuje.',
+    showText: 'Pokaż zapis z rejestru',
+    hideText: 'Ukryj zapis z rejestru',
+  },
+  applications: {
+    title: 'Za dużo zabiegów w sezonie.',
+    message:
+      '{{plotName}}: to {{applicationCount}}. zabieg tym środkiem, a limit wynosi {{maxApplications}}.',
+    withinLimit: 'zabieg {{applicationCount}} z {{maxApplications}} w sezonie',
+  },
+  passed: 'W porządku: {{subjects}}.',
+  unknown: 'Brak danych: {{subjects}}.',
+  subjects: { permit: 'zezwolenie', crop: 'uprawa', dose: 'dawka', applications: 'limit zabiegów' },
+  notInRegister: 'Środek spoza rejestru: zezwolenie, uprawa i dawka nie są sprawdzane.',
+  registerUnavailable:
+    'Brak danych z rejestru na tym urządzeniu: zezwolenie, uprawa i dawka nie zostały sprawdzone.',
+  wind: {
+    title: 'Za silny wiatr.',
+    message: 'Na otwartej przestrzeni wolno opryskiwać przy wietrze do {{limit}}.',
+  },
+  interval: {
+    missing: 'Karencja nieznana ({{crop}}). Wpisz ją raz, a policzymy termin zbioru.',
+    type: 'Wpisz karencję',
+    openLabel: 'Etykieta',
+  },
+  harvest: {
+    until: 'Karencja do {{day}}',
+    untilAtLeast: 'Karencja co najmniej do {{day}}',
+    unknown: 'Karencja nieznana',
+    passed: 'Po karencji',
+    earliest: 'Zbiór najwcześniej {{day}}.',
+    notBefore: 'Zbiór nie wcześniej niż {{day}}. Karencja części środków jest nieznana.',
+    warningTitle: 'Karencja jeszcze trwa.',
+    unknownMessage:
+      'Nie znamy karencji co najmniej jednego środka użytego tu w tym sezonie. Sprawdź etykietę.',
+    passedMessage: 'Karencja po zapisanych zabiegach już minęła.',
+  },
+};

@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+
+import { getToday } from '@/src/core/dates';
+import { checkHarvest, getTreatmentHarvestDate } from '@/src/domain/checks/harvestDates';
+import type { Entry } from '@/src/domain/records';
+import { useMyProducts } from '@/src/stores/records';
+
+import { HarvestCheckBadge } from './HarvestCheckBadge';
+
+/** Shown only while a done treatment's pre-harvest interval runs. */
+export function EntryPreHarvestBadge({ entry }: { entry: Entry }): ReactNode {
+  const products = useMyProducts();
+  if (entry.status !== 'done') return null;
+  const check = checkHarvest(getTreatmentHarvestDate(entry, products), getToday());
+  return check.status === 'warning' ? <HarvestCheckBadge check={check} /> : null;
+}
