@@ -1,0 +1,108 @@
+/** Which entries and plots an export covers, and the current records that complete snapshots. */
+import type { Day } from '@/src/core/dates';
+
+import { findCrop } from '../crops';
+import { getEntriesInRange } from '../entries';
+import { getOverlappingPlotIds } from '../ground';
+import type {
+  Contractor,
+  Entry,
+  MyProduct,
+  Plot,
+  ProductLine,
+  TreatedPlot,
+  TreatmentDetail,
+} from '../records';
+import { indexProductsByRef } from '../stock/purchases';
+import { findThreatById } from '../threats';
+
+export type ExportKind = 'statutory' | 'journal';
+
+export interface ExportRecords {
+  /** Sorted by `compareEntries`. */
+  entries: readonly Entry[];
+  plots: readonly Plot[];
+  products: readonly MyProduct[];
+  contractors: readonly Contractor[];
+}
+
+export interface ExportOptions {
+  kind: ExportKind;
+  /** Both days are included. */
+  fromDay: Day;
+  toDay: Day;
+  /** Empty for every plot. */
+  plotIds: readonly string[];
+}
+
+export interface ExportScope {
+  /** Oldest first. */
+  entries: Entry[];
+  /** The chosen plots with their parents and quarters, or null for every plot. */
+  plotIds: ReadonlySet<string> | null;
+  plotsById: ReadonlyMap<string, Plot>;
+  productsByRef: ReadonlyMap<string, MyProduct>;
+  contractorsById: ReadonlyMap<string, Contractor>;
+}
+
+function isStatutoryTreatment({ status, treatment }: Entry): boolean {
+  return status === 'done' && treatment?.kind === 'protection';
+}
+
+export function createExportScope(records: ExportRecords, options: ExportOptions): ExportScope {
+  const chosenPlots = records.plots.filter(({ id }) => options.plotIds.includes(id));
+  const plotIds = options.plotIds.length
+    ? new Set(chosenPlots.flatMap((plot) => [...getOverlappingPlotIds(plot, records.plots)]))
+    : null;
+  const entries = getEntriesInRange(records.entries, options.fromDay, options.toDay)
+    .filter((entry) => options.kind === 'journal' || isStatutoryTreatment(entry))
+    .filter((entry) => !plotIds || entry.plotIds.some((plotId) => plotIds.has(plotId)))
+    .reverse();
+  return {
+    entries,
+    plotIds,
+    plotsById: new Map(records.plots.map((plot) => [plot.id, plot])),
+    productsByRef: indexProductsByRef(records.products),
+    contractorsById: new Map(records.contractors.map((contractor) => [contractor.id, contractor])),
+  };
+}
+
+/** Fills only the fields that the snapshot lacks. A quarter inherits its plot's location. */
+function completeTreatedPlot(snapshot: TreatedPlot, scope: ExportScope): TreatedPlot {
+  const plot = scope.plotsById.get(snapshot.plotId);
+  const parent = plot?.parentId ? scope.plotsById.get(plot.parentId) : undefined;
+  // After replanting, the plot's code belongs to another crop.
+  const plotEppoCode = plot?.crop === snapshot.crop ? plot.eppoCode : null;
+  return {
+    ...snapshot,
+    parcelIds: [snapshot, plot, parent].find((source) => source?.parcelIds.length)?.parcelIds ?? [],
+    aidFieldLabel: snapshot.aidFieldLabel ?? plot?.aidFieldLabel ?? parent?.aidFieldLabel ?? null,
+    eppoCode: snapshot.eppoCode ?? plotEppoCode ?? findCrop(snapshot.crop)?.eppoCode ?? null,
+  };
+}
+
+/** Returns the entry's plots within the scope. An entry without snapshots uses the current plots. */
+export function getExportedPlots(entry: Entry, scope: ExportScope): TreatedPlot[] {
+  const snapshots: TreatedPlot[] = entry.treatment?.treatedPlots.length
+    ? entry.treatment.treatedPlots
+    : entry.plotIds.flatMap((plotId) => {
+        const plot = scope.plotsById.get(plotId);
+        return plot ? [{ ...plot, plotId }] : [];
+      });
+  return snapshots
+    .filter(({ plotId }) => !scope.plotIds || scope.plotIds.has(plotId))
+    .map((snapshot) => completeTreatedPlot(snapshot, scope));
+}
+
+export function getPermitNo(line: ProductLine, scope: ExportScope): string | null {
+  return line.permitNo ?? scope.productsByRef.get(line.productRef)?.permitNo ?? null;
+}
+
+export function getReason(line: ProductLine, { threatId }: TreatmentDetail): string | null {
+  return line.reason ?? (threatId && findThreatById(threatId)?.name) ?? null;
+}
+
+export function getContractorName(entry: Entry, scope: ExportScope): string | null {
+  const contractor = entry.contractorId ? scope.contractorsById.get(entry.contractorId) : undefined;
+  return entry.treatment?.contractorName ?? contractor?.name ?? null;
+}
