@@ -1,6 +1,6 @@
 import { Decimal } from '@/src/core/decimal';
-import { foldText } from '@/src/core/text';
 
+import { getCropKey } from '../crops';
 import type { Entry } from '../records';
 
 export interface HarvestTotal {
@@ -19,7 +19,7 @@ export function sumHarvests(entries: readonly Entry[]): HarvestTotal[] {
     if (!harvest || status !== 'done') continue;
     const unit = harvest.unit === 'box' ? 'box' : 'kg';
     const quantity = new Decimal(harvest.quantity).times(harvest.unit === 't' ? 1000 : 1);
-    const key = `${foldText(harvest.crop.trim())} ${unit}`;
+    const key = `${getCropKey(harvest.crop)} ${unit}`;
     const total = totals.get(key);
     if (total) total.quantity = total.quantity.plus(quantity);
     else totals.set(key, { key, crop: harvest.crop, unit, quantity });

@@ -50,7 +50,10 @@ export function calculateUnitPrices(
     const productId = productsByRef.get(purchase.productRef)?.id ?? purchase.productRef;
     const productTotals = totals.get(productId) ?? new Map();
     const { value, measure } = getPurchasedAmount(purchase);
-    const { paid, quantity } = totals.get(productId)?.get(measure) ?? { paid: ZERO, quantity: ZERO };
+    const { paid, quantity } = totals.get(productId)?.get(measure) ?? {
+      paid: ZERO,
+      quantity: ZERO,
+    };
     productTotals.set(measure, {
       paid: paid.plus(purchase.pricePln),
       quantity: quantity.plus(value),

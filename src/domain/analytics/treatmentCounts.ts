@@ -48,6 +48,7 @@ export function countTreatmentsPerPlot(
       return [{ plot, count, quarters }];
     })
     .sort(
-      (first, second) => second.count - first.count || compareText(first.plot.name, second.plot.name),
+      (first, second) =>
+        second.count - first.count || compareText(first.plot.name, second.plot.name),
     );
 }

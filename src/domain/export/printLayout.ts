@@ -4,8 +4,8 @@ import type { CellType, ExportCell, ExportColumn, ExportRow } from './table';
 export const PAGE = {
   // Landscape A4 less 10 mm margins is 1047 x 718.
   width: 1046,
-  height: 712,
-  titleHeight: 92,
+  height: 704,
+  titleHeight: 66,
   tableHeaderHeight: 46,
   footerHeight: 22,
   fontSize: 9.5,
@@ -52,7 +52,7 @@ export function buildPrintColumns(columns: readonly ExportColumn[]): PrintColumn
   }));
 }
 
-export function formatPrintDay(day: string): string {
+function formatPrintDay(day: string): string {
   return `${day.slice(8)}.${day.slice(5, 7)}.${day.slice(0, 4)}`;
 }
 
@@ -72,7 +72,10 @@ export function buildPrintRow(
   return columns.map((column) => {
     const value = readCell(column.value);
     const unit = readCell(column.unit);
-    return { firstLine: unit ? `${value} ${unit}` : value, secondLine: readCell(column.secondLine) };
+    return {
+      firstLine: unit ? `${value} ${unit}` : value,
+      secondLine: readCell(column.secondLine),
+    };
   });
 }
 

@@ -4,13 +4,7 @@ import type { Entry, ProductLine, TreatedPlot, TreatmentDetail } from '../record
 import { getExportedPlots, getPermitNo, getReason, type ExportScope } from './scope';
 
 export type MissingField =
-  | 'parcelId'
-  | 'eppoCode'
-  | 'permitNo'
-  | 'reason'
-  | 'waterRate'
-  | 'treatedQuantity'
-  | 'plot';
+  'parcelId' | 'eppoCode' | 'permitNo' | 'reason' | 'waterRate' | 'treatedQuantity' | 'plot';
 
 /** A value entered in a plot or a product completes every treatment that lacks it. */
 export interface GapTarget {

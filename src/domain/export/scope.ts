@@ -99,7 +99,7 @@ export function getPermitNo(line: ProductLine, scope: ExportScope): string | nul
 }
 
 export function getReason(line: ProductLine, { threatId }: TreatmentDetail): string | null {
-  return line.reason ?? (threatId && findThreatById(threatId)?.name) ?? null;
+  return line.reason ?? findThreatById(threatId)?.name ?? null;
 }
 
 export function getContractorName(entry: Entry, scope: ExportScope): string | null {

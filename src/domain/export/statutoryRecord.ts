@@ -37,7 +37,12 @@ const USE_TYPE_LABELS = {
   seed: 'zaprawianie nasion',
 };
 const SIZE_UNIT_LABELS = { m2: 'm²', m3: 'm³', kg: 'kg', t: 't' };
-const MEASURE_LABELS: Record<Measure, string> = { l: 'l', kg: 'kg', pcs: 'szt.', lOrKg: 'l lub kg' };
+const MEASURE_LABELS: Record<Measure, string> = {
+  l: 'l',
+  kg: 'kg',
+  pcs: 'szt.',
+  lOrKg: 'l lub kg',
+};
 const BASIS_LABELS: Record<Exclude<DoseBasis, 'waterL'>, string> = {
   ha: 'ha',
   m3: 'm³',
@@ -87,7 +92,14 @@ function listRecordItems(entry: Entry, scope: ExportScope): RecordItem[] {
   }));
   return (plots.length ? plots : [null]).flatMap((plot) => {
     const size = getTreatedSize(plot, treatment);
-    return lineValues.map((values) => ({ entry, treatment, contractorName, plot, size, ...values }));
+    return lineValues.map((values) => ({
+      entry,
+      treatment,
+      contractorName,
+      plot,
+      size,
+      ...values,
+    }));
   });
 }
 
