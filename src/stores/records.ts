@@ -100,7 +100,8 @@ export function saveRecord<Kind extends RecordKind>(
   kind: Kind,
   draft: Draft<RecordsByKind[Kind]>,
 ): Promise<void> {
-  return saveRecords([{ kind, draft } as RecordChange]);
+  const change: { kind: RecordKind; draft: unknown } = { kind, draft };
+  return saveRecords([change as RecordChange]);
 }
 
 export async function deleteRecord(kind: RecordKind, id: string): Promise<void> {

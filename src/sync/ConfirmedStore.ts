@@ -18,7 +18,11 @@ const BUCKETS_PER_READ = 8;
 export interface Checkpoint {
   cursor: string | null;
   entitlement: Entitlement | null;
+  /** Records whose PUT was acknowledged but has not come back in a pull yet. */
+  unverifiedKeys: string[];
 }
+
+const EMPTY_CHECKPOINT: Checkpoint = { cursor: null, entitlement: null, unverifiedKeys: [] };
 
 export interface ConfirmedUpdate {
   records?: readonly SyncedRecord[];
@@ -28,7 +32,7 @@ export interface ConfirmedUpdate {
 
 /** The records that the server has acknowledged, tombstones included, and the pull cursor. */
 export class ConfirmedStore {
-  checkpoint: Checkpoint = { cursor: null, entitlement: null };
+  checkpoint = EMPTY_CHECKPOINT;
   /** False while some buckets have been left unread for a fast start. */
   isLoaded = false;
 
@@ -134,9 +138,7 @@ export class ConfirmedStore {
       this.keys.manifest,
       this.keys.checkpoint,
     ]);
-    this.checkpoint = checkpoint
-      ? (JSON.parse(checkpoint) as Checkpoint)
-      : { cursor: null, entitlement: null };
+    this.checkpoint = checkpoint ? (JSON.parse(checkpoint) as Checkpoint) : EMPTY_CHECKPOINT;
     return manifest ? (JSON.parse(manifest) as Manifest) : {};
   }
 

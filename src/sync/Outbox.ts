@@ -7,6 +7,9 @@ import type { Refusal } from './transport';
 /** One save. `sequence` orders the saves of all records on this device. */
 export type QueuedVersion = SyncedRecord & { sequence: number };
 
+/** Marks a confirmed version that a restored server has lost. It sorts before every save. */
+export const LOST_VERSION_SEQUENCE = 0;
+
 /** The unsent saves of one record, oldest first, stored under one key. `versions` is never empty. */
 export interface OutboxItem {
   versions: QueuedVersion[];

@@ -1,6 +1,6 @@
 import type { LocalReplica } from './LocalReplica';
-import type { OutboxEdits } from './Outbox';
-import { getRecordKey, isSameVersion, PROFILE_KEY, type SyncedRecord } from './syncedRecords';
+import { LOST_VERSION_SEQUENCE, type OutboxEdits } from './Outbox';
+import { getRecordKey, isSameVersion, PROFILE_KEY } from './syncedRecords';
 import type { SyncPage, SyncTransport } from './transport';
 
 export interface PullProgress {
@@ -48,26 +48,27 @@ export class Puller {
   }
 
   private async applyPage(page: SyncPage, isListingStart: boolean): Promise<void> {
-    const { records, entitlement, nextSince } = page;
+    const { records, entitlement, nextSince, hasMore } = page;
     if (isListingStart) this.startListing(page);
     const { listing } = this;
-    if (!listing) {
-      await this.replica.updateConfirmed({
-        records,
-        checkpoint: { entitlement, cursor: nextSince },
-      });
-      return;
-    }
+    const listedKeys = new Set(records.map(getRecordKey));
+    listedKeys.forEach((key) => listing?.unlistedKeys.delete(key));
 
-    for (const synced of records) listing.unlistedKeys.delete(getRecordKey(synced));
-    const removedKeys = page.hasMore ? [] : [...listing.unlistedKeys];
-    if (listing.isServerRestored) await this.requeueLostVersions(records, removedKeys);
+    await this.requeueVersions(this.findLostKeys(page, listedKeys));
+    const unverifiedKeys = hasMore
+      ? this.replica.confirmed.checkpoint.unverifiedKeys.filter((key) => !listedKeys.has(key))
+      : [];
+    const isListingOpen = listing !== null && hasMore;
     await this.replica.updateConfirmed({
       records,
-      removedKeys,
-      checkpoint: page.hasMore ? { entitlement } : { entitlement, cursor: nextSince },
+      removedKeys: listing && !hasMore ? [...listing.unlistedKeys] : [],
+      checkpoint: {
+        entitlement,
+        unverifiedKeys,
+        cursor: isListingOpen ? listing.storedCursor : nextSince,
+      },
     });
-    this.listing = page.hasMore ? { ...listing, nextSince } : null;
+    this.listing = isListingOpen ? { ...listing, nextSince } : null;
   }
 
   private startListing(page: SyncPage): void {
@@ -87,32 +88,41 @@ export class Puller {
         };
   }
 
-  /** Queues the confirmed versions that a restored server lacks, before they are overwritten. */
-  private requeueLostVersions(listed: SyncedRecord[], unlistedKeys: string[]): Promise<void> {
+  /**
+   * Returns the confirmed records that a restore from a backup may have taken from the server.
+   * A restore to a point after this device's cursor goes unreported, but it can only lose
+   * unverified writes, because the server lists every acknowledged PUT in the next pull.
+   */
+  private findLostKeys(page: SyncPage, listedKeys: Set<string>): string[] {
+    const { confirmed } = this.replica;
+    const restoredListing = this.listing?.isServerRestored ? this.listing : null;
+    const unverifiedKeys = new Set(confirmed.checkpoint.unverifiedKeys);
+
+    const differingKeys = page.records.flatMap((listed) => {
+      const key = getRecordKey(listed);
+      const local = restoredListing || unverifiedKeys.has(key) ? confirmed.get(key) : undefined;
+      return local && local.record.updatedAt !== listed.record.updatedAt ? [key] : [];
+    });
+    const missingKeys = page.hasMore ? [] : [...(restoredListing?.unlistedKeys ?? unverifiedKeys)];
+    return [...missingKeys.filter((key) => !listedKeys.has(key)), ...differingKeys];
+  }
+
+  /** Queues the confirmed versions of `keys` ahead of every save. */
+  private async requeueVersions(keys: string[]): Promise<void> {
+    if (keys.length === 0) return;
     const { confirmed, outbox } = this.replica;
-    const differingKeys = listed
-      .filter((synced) => {
-        const local = confirmed.get(getRecordKey(synced));
-        return local && !isSameVersion(local, synced);
-      })
-      .map(getRecordKey);
-    const keys = [...differingKeys, ...unlistedKeys];
 
     const buildEdits = (): OutboxEdits => {
       const edits: OutboxEdits = new Map();
       for (const key of keys) {
         const lost = confirmed.get(key);
-        const item = outbox.items.get(key);
-        const versions = item?.versions ?? [];
+        const versions = outbox.items.get(key)?.versions ?? [];
         if (!lost || versions.some((version) => isSameVersion(version, lost))) continue;
-        edits.set(key, {
-          versions: [{ ...lost, sequence: 0 }, ...versions],
-          isNew: true,
-          refusal: null,
-        });
+        const version = { ...lost, sequence: LOST_VERSION_SEQUENCE };
+        edits.set(key, { versions: [version, ...versions], isNew: true, refusal: null });
       }
       return edits;
     };
-    return this.replica.applyAndPublish(() => outbox.edit(keys, buildEdits));
+    await this.replica.applyAndPublish(() => outbox.edit(keys, buildEdits));
   }
 }

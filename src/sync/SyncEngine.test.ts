@@ -64,6 +64,18 @@ describe('push', () => {
     expect(listNotes(server.history)).toEqual(['a', 'b']);
   });
 
+  test('sends an outbox larger than one batch in one cycle', async () => {
+    await phone.synchronize();
+    await saveNotes(
+      phone,
+      Array.from({ length: 250 }, (_, index) => `note ${index}`),
+    );
+
+    await phone.synchronize();
+
+    expect(server.listRecords('entries')).toHaveLength(250);
+  });
+
   test('an edit from a device whose clock is a year slow wins over the version it changed', async () => {
     const entry = await saveAndShare('entries', buildEntry({ notes: 'first' }));
     laptop.clockOffsetMs = -365 * 86_400_000;
@@ -282,6 +294,19 @@ describe('a server restored from a backup', () => {
     await phone.synchronize();
 
     expect(listNotes(server.listRecords('entries'))).toEqual(['created', 'edited']);
+  });
+
+  test('receives a write that it acknowledged after the cursor of the device', async () => {
+    await phone.synchronize();
+    const backup = server.createBackup();
+    await phone.save('entries', buildEntry({ notes: 'acknowledged' }));
+    phone.lostResponseIndex = 2;
+    await expect(phone.synchronize()).rejects.toThrow('lost response');
+    server.restoreBackup(backup);
+
+    await phone.synchronize();
+
+    expect(listNotes(server.listRecords('entries'))).toEqual(['acknowledged']);
   });
 
   test.each([0, 1, 2, 3, 4, 5, 6, 7, 8])(

@@ -1,6 +1,6 @@
 import { LocalReplica, type LocalReplicaOptions } from './LocalReplica';
 import { Puller, type PullProgress } from './Puller';
-import { pushOutbox } from './pushOutbox';
+import { PUSH_BATCH_SIZE, pushOutbox } from './pushOutbox';
 import type { SyncTransport } from './transport';
 
 export interface SyncEngineOptions extends LocalReplicaOptions {
@@ -26,9 +26,12 @@ export class SyncEngine {
       // Pulling first detects a restored server before any write refers to a record it has lost.
       await this.puller.pullChanges();
       await this.retryAfterSubscription();
-      const requestCount = await pushOutbox(this.replica, this.options.transport);
-      // A write can change more than its record: the entry count, or a deleted plot.
-      if (requestCount > 0) await this.puller.pullChanges();
+      let requestCount: number;
+      do {
+        requestCount = await pushOutbox(this.replica, this.options.transport);
+        // A write can change more than its record: the entry count, or a deleted plot.
+        if (requestCount > 0) await this.puller.pullChanges();
+      } while (requestCount >= PUSH_BATCH_SIZE);
     });
   }
 

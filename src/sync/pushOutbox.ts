@@ -1,7 +1,11 @@
+import type { Checkpoint } from './ConfirmedStore';
 import type { LocalReplica } from './LocalReplica';
-import type { OutboxItem, QueuedVersion } from './Outbox';
+import { LOST_VERSION_SEQUENCE, type OutboxItem, type QueuedVersion } from './Outbox';
 import { getRecordKey, getReferencedKeys, isSameVersion, type SyncedRecord } from './syncedRecords';
 import type { Refusal, SyncTransport } from './transport';
+
+/** Bounds `unverifiedKeys`, which is rewritten after every request. */
+export const PUSH_BATCH_SIZE = 200;
 
 /** Versions saved while `version` was in flight stay queued. */
 function removeVersion(item: OutboxItem, version: QueuedVersion): OutboxItem | null {
@@ -21,13 +25,14 @@ async function confirmVersion(
   winner: SyncedRecord,
 ): Promise<void> {
   const key = getRecordKey(version);
-  const { entitlement } = replica.confirmed.checkpoint;
+  const { entitlement, unverifiedKeys } = replica.confirmed.checkpoint;
+  const checkpoint: Partial<Checkpoint> = {
+    unverifiedKeys: [...new Set([...unverifiedKeys, key])],
+  };
   // The outbox stops counting a new entry here, before a pull brings the server's count.
-  const isCounted = version.kind === 'entries' && replica.snapshot.unsentByKey.get(key)?.isNew;
-  const checkpoint =
-    isCounted && entitlement
-      ? { entitlement: { ...entitlement, entriesUsed: entitlement.entriesUsed + 1 } }
-      : {};
+  if (entitlement && version.kind === 'entries' && replica.snapshot.unsentByKey.get(key)?.isNew) {
+    checkpoint.entitlement = { ...entitlement, entriesUsed: entitlement.entriesUsed + 1 };
+  }
 
   // A crash between the two writes repeats the PUT, which is idempotent.
   await replica.applyAndPublish(async () => {
@@ -37,12 +42,18 @@ async function confirmVersion(
 }
 
 /**
- * Sends the queued versions in the order of their saves, each after the records it references.
+ * Sends a batch of queued versions in the order of their saves, each after its references.
  * Returns the number of requests. Rejects at the first failure that is worth retrying.
  */
 export async function pushOutbox(replica: LocalReplica, transport: SyncTransport): Promise<number> {
   const { outbox, confirmed } = replica;
   let requestCount = 0;
+
+  function isMissingOnServer(key: string): boolean {
+    const oldest = outbox.items.get(key)?.versions[0];
+    if (!oldest) return false;
+    return !confirmed.get(key) || oldest.sequence === LOST_VERSION_SEQUENCE;
+  }
 
   /** Returns false when the record is refused, gone, or waits for a refused reference. */
   async function pushOldestVersion(key: string, dependentKeys: string[]): Promise<boolean> {
@@ -53,7 +64,7 @@ export async function pushOutbox(replica: LocalReplica, transport: SyncTransport
     const path = [...dependentKeys, key];
     for (const referencedKey of getReferencedKeys(version)) {
       if (path.includes(referencedKey)) continue;
-      while (outbox.items.has(referencedKey) && !confirmed.get(referencedKey)) {
+      while (isMissingOnServer(referencedKey)) {
         if (!(await pushOldestVersion(referencedKey, path))) return false;
       }
     }
@@ -73,6 +84,9 @@ export async function pushOutbox(replica: LocalReplica, transport: SyncTransport
   const versions = [...outbox.items.values()]
     .flatMap((item) => item.versions)
     .sort((left, right) => left.sequence - right.sequence);
-  for (const version of versions) await pushOldestVersion(getRecordKey(version), []);
+  for (const version of versions) {
+    if (requestCount >= PUSH_BATCH_SIZE) break;
+    await pushOldestVersion(getRecordKey(version), []);
+  }
   return requestCount;
 }
