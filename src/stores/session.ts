@@ -157,7 +157,7 @@ export async function signIn(email: string, code: string): Promise<void> {
       const profile = replica.snapshot.profile ? null : data.profile;
       await replica.updateConfirmed({
         records: profile ? [{ kind: 'profile', record: profile }] : [],
-        checkpoint: { entitlement: data.entitlement },
+        checkpoint: { entitlement: data.entitlement, isPartial: data.profile !== null },
       });
       await writeSession(services, session);
       showAccount(accountSync);

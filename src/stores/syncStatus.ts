@@ -21,6 +21,11 @@ export function useIsOnline(): boolean {
   return useSyncStatus((state) => state.isOnline);
 }
 
+/** False while records are still being read from storage or downloaded from the server. */
+export function useAreRecordsComplete(): boolean {
+  return useRecordsStore((state) => state.areEntriesLoaded && !state.isPartial);
+}
+
 /** Counts the records that wait to be sent and those that the server refused. */
 export function useUnsentCount(): number {
   return useRecordsStore((state) => state.unsentByKey.size);

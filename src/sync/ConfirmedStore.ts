@@ -18,11 +18,18 @@ const BUCKETS_PER_READ = 8;
 export interface Checkpoint {
   cursor: string | null;
   entitlement: Entitlement | null;
-  /** Records whose PUT was acknowledged but has not come back in a pull yet. */
+  /** The server has records that this device has not downloaded yet. */
+  isPartial: boolean;
+  /** Records that are newer than the cursor: acknowledged PUTs and an interrupted page. */
   unverifiedKeys: string[];
 }
 
-const EMPTY_CHECKPOINT: Checkpoint = { cursor: null, entitlement: null, unverifiedKeys: [] };
+const EMPTY_CHECKPOINT: Checkpoint = {
+  cursor: null,
+  entitlement: null,
+  isPartial: false,
+  unverifiedKeys: [],
+};
 
 export interface ConfirmedUpdate {
   records?: readonly SyncedRecord[];
@@ -85,6 +92,11 @@ export class ConfirmedStore {
         changes.push([this.keys.bucketPrefix + name, text]);
       }
       if (changes.length > 0) changes.unshift([this.keys.manifest, JSON.stringify(manifest)]);
+      if (changes.length > 0 && nextCheckpoint.cursor !== this.checkpoint.cursor) {
+        const unverifiedKeys = [...this.checkpoint.unverifiedKeys, ...records.map(getRecordKey)];
+        const interimCheckpoint = { ...this.checkpoint, unverifiedKeys };
+        changes.unshift([this.keys.checkpoint, JSON.stringify(interimCheckpoint)]);
+      }
       if (JSON.stringify(nextCheckpoint) !== JSON.stringify(this.checkpoint)) {
         changes.push([this.keys.checkpoint, JSON.stringify(nextCheckpoint)]);
       }
@@ -170,7 +182,7 @@ export class ConfirmedStore {
 
   /** The server has the bucket's records, and a null cursor downloads them again. */
   private async discardCorruptBucket(name: string): Promise<void> {
-    this.checkpoint = { ...this.checkpoint, cursor: null };
+    this.checkpoint = { ...this.checkpoint, cursor: null, isPartial: true };
     await this.storage.write([
       [this.keys.checkpoint, JSON.stringify(this.checkpoint)],
       [this.keys.bucketPrefix + name, null],

@@ -17,6 +17,8 @@ export interface RecordsSnapshot extends RecordLists {
   unsentByKey: ReadonlyMap<string, UnsentRecord>;
   /** False while the older entries and the purchases are still being read from storage. */
   areEntriesLoaded: boolean;
+  /** True while a download of several pages is unfinished, also after a restart. */
+  isPartial: boolean;
 }
 
 export const EMPTY_SNAPSHOT: RecordsSnapshot = {
@@ -25,6 +27,7 @@ export const EMPTY_SNAPSHOT: RecordsSnapshot = {
   entitlement: { status: 'trial', expiresAt: null, entriesUsed: 0 },
   unsentByKey: new Map(),
   areEntriesLoaded: false,
+  isPartial: false,
 };
 
 export interface LocalReplicaOptions {
@@ -156,6 +159,7 @@ export class LocalReplica {
       entitlement: this.buildEntitlement(unsentByKey),
       unsentByKey,
       areEntriesLoaded: this.confirmed.isLoaded,
+      isPartial: this.confirmed.checkpoint.isPartial,
     };
     this.options.onSnapshot(this.snapshot);
   }

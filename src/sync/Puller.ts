@@ -65,6 +65,7 @@ export class Puller {
       checkpoint: {
         entitlement,
         unverifiedKeys,
+        isPartial: hasMore,
         cursor: isListingOpen ? listing.storedCursor : nextSince,
       },
     });

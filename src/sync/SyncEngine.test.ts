@@ -259,6 +259,15 @@ describe('pull', () => {
     expect(laptop.progressReports[0]).toEqual({ receivedCount: 3, totalCount: 4 });
   });
 
+  test('an interrupted first sync is partial after a restart', async () => {
+    laptop.lostResponseIndex = 1;
+    await expect(laptop.synchronize()).rejects.toThrow('lost response');
+
+    await laptop.restart();
+
+    expect(laptop.snapshot.isPartial).toBe(true);
+  });
+
   test('a pull without changes writes nothing to storage', async () => {
     phone.storage.failAfterWrites(0);
 
