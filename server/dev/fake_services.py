@@ -1,3 +1,4 @@
+from dev.fake_label_source import FakeLabelSource
 from dev.fake_mailer import FakeMailer
 from dev.fake_weather import FakeWeatherProvider
 from kroplik.billing.verifiers import StoreVerifiers
@@ -9,6 +10,6 @@ def create_fake_services(mailer: FakeMailer) -> Services:
     return Services(
         mailer=mailer,
         weather=FakeWeatherProvider(),
-        label_source=None,
+        label_source=FakeLabelSource(),
         store_verifiers=StoreVerifiers(),
     )

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from kroplik.billing.verifiers import StoreVerifiers
 from kroplik.mail.mailer import Mailer, SmtpMailer
 from kroplik.register.label_source import LabelSource
+from kroplik.register.ministry_site import create_ministry_site
 from kroplik.settings import Settings, SmtpSettings
 from kroplik.weather.provider import OpenMeteoProvider, WeatherProvider
 
@@ -25,6 +26,6 @@ def create_services(settings: Settings) -> Services:
     return Services(
         mailer=SmtpMailer(SmtpSettings()),
         weather=OpenMeteoProvider(str(weather_url)) if weather_url else None,
-        label_source=None,
+        label_source=create_ministry_site(),
         store_verifiers=StoreVerifiers(),
     )
