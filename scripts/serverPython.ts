@@ -1,13 +1,13 @@
+import { spawn, type ChildProcess } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-export const SERVER_DIRECTORY = path.resolve(__dirname, '../server');
-
+const SERVER_DIRECTORY = path.resolve(__dirname, '../server');
 const INSTALL_COMMAND =
   'python3 -m venv server/.venv && server/.venv/bin/pip install --no-deps --retries 1 -r server/requirements.lock';
 
 /** Returns the interpreter of `server/.venv`, or exits with the command that creates it. */
-export function findServerPython(): string {
+function findServerPython(): string {
   const relativePath = process.platform === 'win32' ? 'Scripts/python.exe' : 'bin/python';
   const pythonPath = path.join(SERVER_DIRECTORY, '.venv', relativePath);
   if (!existsSync(pythonPath)) {
@@ -15,4 +15,17 @@ export function findServerPython(): string {
     process.exit(1);
   }
   return pythonPath;
+}
+
+/** Starts the server's interpreter with `server/` as its working directory. */
+export function spawnServerPython(pythonArguments: string[]): ChildProcess {
+  const environment = { ...process.env };
+  if (environment.REGISTER_SOURCE_DIRECTORY) {
+    environment.REGISTER_SOURCE_DIRECTORY = path.resolve(environment.REGISTER_SOURCE_DIRECTORY);
+  }
+  return spawn(findServerPython(), pythonArguments, {
+    cwd: SERVER_DIRECTORY,
+    env: environment,
+    stdio: ['ignore', 'inherit', 'inherit'],
+  });
 }

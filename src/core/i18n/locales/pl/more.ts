@@ -1,1 +1,19 @@
-export const more = {};
+export const more = {
+  farm: 'Gospodarstwo',
+  tools: 'Narzędzia',
+  account: 'Konto',
+  links: {
+    export: { title: 'Eksport', subtitle: 'Excel, CSV lub PDF' },
+    purchases: { title: 'Zakupy', subtitle: 'Środki, nawozy i faktury' },
+    analytics: { title: 'Analizy', subtitle: 'Wydatki, zabiegi i zbiory' },
+    contractors: { title: 'Wykonawcy', subtitle: 'Osoby i firmy' },
+    calculator: { title: 'Kalkulator oprysku', subtitle: 'Woda, środek i zbiorniki' },
+    threats: { title: 'Agrofagi', subtitle: 'Szkodniki, choroby i chwasty' },
+  },
+  subscription: 'Subskrypcja',
+  subscriptionStatus: {
+    trial: 'Wersja próbna · wpisy: {{used}}/{{limit}}',
+    active: 'Aktywna',
+    expired: 'Wygasła',
+  },
+};

@@ -1,0 +1,47 @@
+/** Starts the dev API and, once it answers, Expo. Stops both when either exits. */
+import { spawn, type ChildProcess } from 'node:child_process';
+import { setTimeout } from 'node:timers/promises';
+
+import { spawnServerPython } from './serverPython';
+
+const POLL_INTERVAL_MS = 300;
+
+const apiPort = process.env.API_PORT ?? '8000';
+const children: ChildProcess[] = [];
+
+function stopChildren(): void {
+  for (const child of children) child.kill();
+}
+
+function superviseChild(child: ChildProcess): void {
+  children.push(child);
+  child.on('exit', (exitCode) => {
+    stopChildren();
+    process.exit(exitCode ?? 0);
+  });
+}
+
+async function waitForApi(): Promise<void> {
+  const healthUrl = `http://127.0.0.1:${apiPort}/health`;
+  while (!(await fetch(healthUrl).catch(() => null))?.ok) await setTimeout(POLL_INTERVAL_MS);
+}
+
+async function startDevelopment(): Promise<void> {
+  for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, stopChildren);
+  superviseChild(spawnServerPython(['-m', 'dev']));
+  await waitForApi();
+  const expoArguments = ['start', 'dev', '--go', ...process.argv.slice(2)];
+  superviseChild(
+    spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
+      stdio: 'inherit',
+      env: {
+        ...process.env,
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_PUBLIC_API_PORT: apiPort,
+      },
+    }),
+  );
+}
+
+void startDevelopment();
