@@ -1,1 +1,28 @@
-export const threats = {};
+export const threats = {
+  title: 'Threats',
+  search: 'English, Polish or Latin name',
+  kindFilter: { all: 'All', disease: 'Diseases', pest: 'Pests', weed: 'Weeds' },
+  kinds: { disease: 'Disease', pest: 'Pest', weed: 'Weed' },
+  noResultsTitle: 'No threat found',
+  noResultsMessage: 'Check the spelling, or type just the start of the name.',
+  clearSearch: 'Show all',
+  detail: {
+    otherNames: 'In the register: {{names}}.',
+    descriptionNote: 'The description is a rough guide, written by a language model.',
+    group: 'See also the whole group',
+    groupHint: 'The register often names only the group.',
+    members: 'In this group ({{memberCount}})',
+    products: 'Register products',
+    noMyCropProducts: 'The register lists no product for this threat on your crops.',
+    noProducts: 'No product in this register names this threat.',
+  },
+  picker: {
+    title: 'Reason for the treatment',
+    search: 'Search, or type your own',
+    suggested: 'Registered for this product',
+    recent: 'Recently chosen',
+    all: 'Diseases, pests and weeds',
+    useText: 'Use “{{name}}”',
+    useTextHint: 'Your own reason for the treatment',
+  },
+};

@@ -1,1 +1,28 @@
-export const threats = {};
+export const threats = {
+  title: 'Agrofagi',
+  search: 'Nazwa polska lub łacińska',
+  kindFilter: { all: 'Wszystkie', disease: 'Choroby', pest: 'Szkodniki', weed: 'Chwasty' },
+  kinds: { disease: 'Choroba', pest: 'Szkodnik', weed: 'Chwast' },
+  noResultsTitle: 'Nie znaleziono agrofaga',
+  noResultsMessage: 'Sprawdź pisownię albo wpisz tylko początek nazwy.',
+  clearSearch: 'Pokaż wszystkie',
+  detail: {
+    otherNames: 'Inne nazwy w rejestrze: {{names}}.',
+    descriptionNote: 'Opis agrofaga jest orientacyjny, napisany przez model językowy.',
+    group: 'Zobacz też całą grupę',
+    groupHint: 'Rejestr często podaje tylko nazwę grupy.',
+    members: 'W tej grupie ({{memberCount}})',
+    products: 'Środki z rejestru',
+    noMyCropProducts: 'Rejestr nie podaje środka na tego agrofaga w Twoich uprawach.',
+    noProducts: 'Żaden środek w tym rejestrze nie wymienia tego agrofaga.',
+  },
+  picker: {
+    title: 'Przyczyna zabiegu',
+    search: 'Szukaj lub wpisz własną',
+    suggested: 'Z rejestru dla tego środka',
+    recent: 'Ostatnio wybierane',
+    all: 'Choroby, szkodniki i chwasty',
+    useText: 'Wpisz „{{name}}”',
+    useTextHint: 'Własna przyczyna zabiegu',
+  },
+};

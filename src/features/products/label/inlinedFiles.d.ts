@@ -1,0 +1,4 @@
+declare module '*.min.mjs' {
+  const sourceText: string;
+  export default sourceText;
+}

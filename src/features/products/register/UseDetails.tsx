@@ -1,0 +1,99 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/src/components/Icon';
+import { Column } from '@/src/components/layout/Section';
+import { Text } from '@/src/components/Text';
+import { Touchable } from '@/src/components/Touchable';
+import { ValueRow } from '@/src/components/ValueRow';
+import { useFormatter } from '@/src/core/formatter';
+import { SIZES, SPACING } from '@/src/core/theme/tokens';
+import { findThreatByName, splitThreatNames } from '@/src/domain/threats';
+
+import type { RegisterUse } from './types';
+
+function RegisterText({ label, text }: { label: string; text: string | null }): ReactNode {
+  if (!text) return null;
+  return (
+    <View>
+      <Text variant="label">{label}</Text>
+      <Text variant="secondary">{text}</Text>
+    </View>
+  );
+}
+
+/** One use: its threats and figures, then `children`, then the register's own wording. */
+export function UseDetails({
+  use,
+  children,
+}: {
+  use: RegisterUse;
+  children: ReactNode;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { formatQuantity, language } = useFormatter();
+  // No single figure stands for the dose when the register states none or several.
+  const [isTextShown, setIsTextShown] = useState(use.maxDoses.length !== 1);
+  const threatNames = splitThreatNames(use.threat).map(
+    (name) => (language === 'en' && findThreatByName(name)?.nameEn) || name,
+  );
+  const maxDoses = use.maxDoses.map(({ value, unit }) => formatQuantity(value, unit));
+
+  return (
+    <Column gap="sm">
+      {threatNames.length > 0 && (
+        <Text variant="bodyMedium" color="primary">
+          {[...new Set(threatNames)].join(', ')}
+        </Text>
+      )}
+      {maxDoses.length > 0 && (
+        <ValueRow
+          isCompact
+          isStrong
+          label={t('products.uses.maxDose')}
+          value={maxDoses.join('; ')}
+        />
+      )}
+      {use.bbchRange && (
+        <ValueRow
+          isCompact
+          label={t('products.uses.stage')}
+          value={`BBCH ${use.bbchRange.replaceAll('-', '–')}`}
+        />
+      )}
+      {children}
+      {Boolean(use.dose || use.timing) && (
+        <Touchable
+          aria-expanded={isTextShown}
+          onPress={() => setIsTextShown(!isTextShown)}
+          style={styles.toggle}
+        >
+          <Text variant="secondaryMedium" color="textSecondary" style={styles.toggleLabel}>
+            {t('products.uses.showText')}
+          </Text>
+          <Icon icon={isTextShown ? ChevronUp : ChevronDown} size={20} color="textSecondary" />
+        </Touchable>
+      )}
+      {isTextShown && (
+        <>
+          <RegisterText label={t('products.uses.dose')} text={use.dose} />
+          <RegisterText label={t('products.uses.timing')} text={use.timing} />
+        </>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  toggle: {
+    minHeight: SIZES.touchTarget,
+    marginTop: -SPACING.sm,
+    marginBottom: -SPACING.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  toggleLabel: { flex: 1 },
+});
