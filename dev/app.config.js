@@ -5,6 +5,6 @@ module.exports = {
   scheme: 'kroplik',
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'automatic',
-  web: { output: 'single', favicon: '../assets/images/favicon.png' },
+  web: { output: 'single' },
   experiments: { reactCompiler: true },
 };
