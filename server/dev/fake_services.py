@@ -1,7 +1,7 @@
 from dev.fake_label_source import FakeLabelSource
 from dev.fake_mailer import FakeMailer
+from dev.fake_store_verifier import create_fake_store_verifiers
 from dev.fake_weather import FakeWeatherProvider
-from kroplik.billing.verifiers import StoreVerifiers
 from kroplik.services import Services
 
 
@@ -11,5 +11,5 @@ def create_fake_services(mailer: FakeMailer) -> Services:
         mailer=mailer,
         weather=FakeWeatherProvider(),
         label_source=FakeLabelSource(),
-        store_verifiers=StoreVerifiers(),
+        store_verifiers=create_fake_store_verifiers(),
     )

@@ -2,7 +2,8 @@
 
 from dataclasses import dataclass
 
-from kroplik.billing.verifiers import StoreVerifiers
+from kroplik.billing.settings import BillingSettings
+from kroplik.billing.verifiers import StoreVerifiers, create_store_verifiers
 from kroplik.mail.mailer import Mailer, SmtpMailer
 from kroplik.register.label_source import LabelSource
 from kroplik.register.ministry_site import create_ministry_site
@@ -27,5 +28,5 @@ def create_services(settings: Settings) -> Services:
         mailer=SmtpMailer(SmtpSettings()),
         weather=OpenMeteoProvider(str(weather_url)) if weather_url else None,
         label_source=create_ministry_site(),
-        store_verifiers=StoreVerifiers(),
+        store_verifiers=create_store_verifiers(BillingSettings()),
     )
