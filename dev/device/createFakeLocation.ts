@@ -5,6 +5,10 @@ import type { FakeDeviceState } from './fakeDeviceState';
 const GROJEC_COORDINATES = { latitude: 51.8655, longitude: 20.8675 };
 
 export function createFakeLocation(state: FakeDeviceState): DeviceLocation {
+  async function grantPermission(): Promise<void> {
+    state.locationPermission = 'granted';
+  }
+
   return {
     getPermission: async () => state.locationPermission ?? 'undetermined',
 
@@ -12,6 +16,8 @@ export function createFakeLocation(state: FakeDeviceState): DeviceLocation {
       if (state.locationPermission === 'denied') return 'denied';
       return (state.locationPermission = state.locationPromptResult ?? 'granted');
     },
+
+    openSettings: state.isBrowser ? null : grantPermission,
 
     async getCoordinates() {
       if (state.isLocationFixFailing) throw new Error('isLocationFixFailing is set on the fake');

@@ -34,6 +34,10 @@ export function createFakeReminders(state: FakeDeviceState): Reminders {
       return (state.notificationPermission = state.notificationPromptResult ?? 'granted');
     },
 
+    async openSettings() {
+      state.notificationPermission = 'granted';
+    },
+
     setChannelName: async () => undefined,
 
     canScheduleExactly: () => !state.areExactAlarmsDenied,
@@ -45,6 +49,8 @@ export function createFakeReminders(state: FakeDeviceState): Reminders {
     getPushToken: async () => ({ token: 'fake-push-token', platform: 'android' }),
 
     subscribeToTaps(listener) {
+      if (state.launchReminderEntryId) listener(state.launchReminderEntryId);
+      delete state.launchReminderEntryId;
       tapListeners.add(listener);
       return () => tapListeners.delete(listener);
     },

@@ -13,6 +13,8 @@ export type FakeDeviceOptions = {
   notificationPermission?: PermissionStatus;
   notificationPromptResult?: PermissionStatus;
   areExactAlarmsDenied?: boolean;
+  /** The entry whose reminder was tapped to launch the app. */
+  launchReminderEntryId?: string;
   billingOutcome?: PurchaseResult['outcome'];
   isStoreUnavailable?: boolean;
   /** What the store knows from before the app was installed; trial by default. */

@@ -1,6 +1,12 @@
 import { buildEntry } from '@/test/factories';
 
-import { applyLeadChange, getDefaultReminderAt, moveReminder } from './reminders';
+import {
+  applyLeadChange,
+  getDefaultReminderAt,
+  getReminderWallClock,
+  moveReminder,
+  toReminderAt,
+} from './reminders';
 
 const NOW = new Date('2027-05-13T10:00:00.000Z');
 
@@ -46,4 +52,18 @@ test('a new default lead does not move a reminder into the past', () => {
   const entry = buildPlannedEntry('2027-05-14T05:00:00.000Z');
 
   expect(applyLeadChange([entry], 60, 1440, NOW)).toEqual([]);
+});
+
+test("a reminder on the evening before the clocks change shows that evening's time", () => {
+  const entry = { date: '2027-03-28T06:00:00.000Z', utcOffsetMinutes: 120 };
+
+  expect(getReminderWallClock('2027-03-27T19:00:00.000Z', entry).time).toBe('20:00');
+});
+
+test("a time typed for an entry from another time zone is read on the entry's clock", () => {
+  const entry = { date: '2027-05-14T06:00:00.000Z', utcOffsetMinutes: 60 };
+
+  expect(toReminderAt({ day: '2027-05-14', time: '06:30' }, entry)).toBe(
+    '2027-05-14T05:30:00.000Z',
+  );
 });

@@ -1,6 +1,15 @@
-import { MINUTE_MS } from '@/src/core/dates';
+import {
+  getDeviceOffsetMinutes,
+  getDeviceWallClock,
+  getWallClock,
+  MINUTE_MS,
+  toDeviceDate,
+  type WallClock,
+} from '@/src/core/dates';
 
 import type { Entry } from './records';
+
+type DatedEntry = Pick<Entry, 'date' | 'utcOffsetMinutes'>;
 
 /** Subtracts elapsed time, so the lead is the same on a night when the clocks change. */
 export function getDefaultReminderAt(entryInstant: string, leadMinutes: number): string {
@@ -37,4 +46,24 @@ export function applyLeadChange(
     )
     .map((entry) => ({ ...entry, reminderAt: getDefaultReminderAt(entry.date, newLeadMinutes) }))
     .filter(({ reminderAt }) => Date.parse(reminderAt) > now.getTime());
+}
+
+function isInDeviceZone({ date, utcOffsetMinutes }: DatedEntry): boolean {
+  return getDeviceOffsetMinutes(new Date(date)) === utcOffsetMinutes;
+}
+
+/**
+ * Returns the reminder's time on the entry's clock. An entry stores only an offset, so a clock
+ * change between the two is known only when the device is in the entry's time zone.
+ */
+export function getReminderWallClock(reminderAt: string, entry: DatedEntry): WallClock {
+  return isInDeviceZone(entry)
+    ? getDeviceWallClock(new Date(reminderAt))
+    : getWallClock(reminderAt, entry.utcOffsetMinutes);
+}
+
+/** The inverse of `getReminderWallClock`. */
+export function toReminderAt({ day, time }: WallClock, entry: DatedEntry): string {
+  if (isInDeviceZone(entry)) return toDeviceDate(day, time).toISOString();
+  return new Date(Date.parse(`${day}T${time}Z`) - entry.utcOffsetMinutes * MINUTE_MS).toISOString();
 }

@@ -1,4 +1,4 @@
 export interface CrashReporter {
-  /** Reports an error that only the error boundary caught. The report omits its message. */
+  /** Reports an unexpected error that the global handler does not see, without its message. */
   recordError(error: unknown): void;
 }

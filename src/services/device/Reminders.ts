@@ -13,6 +13,8 @@ export interface Reminders {
   getScheduled(): Promise<ScheduledReminder[]>;
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
+  /** Opens the system page on which a denied permission can be granted. */
+  openSettings(): Promise<void>;
   /** Sets the name under which Android's settings list the reminders. */
   setChannelName(name: string): Promise<void>;
   /** False while Android withholds exact alarms and so may deliver a reminder late. */

@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Linking, Platform } from 'react-native';
 
 import type { DeviceLocation } from './DeviceLocation';
 
@@ -22,6 +23,7 @@ export function createDeviceLocation(): DeviceLocation {
   return {
     getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
     requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
+    openSettings: Platform.OS === 'web' ? null : () => Linking.openSettings(),
     async getCoordinates() {
       const recentPosition = await Location.getLastKnownPositionAsync({ maxAge: MAX_FIX_AGE_MS });
       const { coords } = recentPosition ?? (await getCurrentPosition());

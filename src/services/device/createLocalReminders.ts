@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { loadExactAlarmsModule } from '@/modules/exact-alarms/loadExactAlarmsModule';
 
@@ -67,6 +67,8 @@ export function createLocalReminders(): Reminders {
       });
       return granted ? 'granted' : 'denied';
     },
+
+    openSettings: () => Linking.openSettings(),
 
     // Android 13 shows the permission prompt only after a channel exists.
     async setChannelName(name) {

@@ -1,1 +1,5 @@
-export const crash = {};
+export const crash = {
+  title: 'Coś się zacięło',
+  message: 'Zapisane wpisy są bezpieczne. Uruchom aplikację ponownie, aby wrócić do pracy.',
+  restart: 'Uruchom ponownie',
+};

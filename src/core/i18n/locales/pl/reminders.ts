@@ -1,1 +1,31 @@
-export const reminders = {};
+export const reminders = {
+  label: 'Przypomnienie',
+  none: 'Bez przypomnienia',
+  custom: 'Inna pora',
+  day: 'Dzień przypomnienia',
+  time: 'Pora',
+  lead: {
+    atStart: 'O godzinie rozpoczęcia',
+    minutes: '{{count}} min wcześniej',
+    hours: '{{count}} godz. wcześniej',
+    days_one: '{{count}} dzień wcześniej',
+    days_few: '{{count}} dni wcześniej',
+    days_many: '{{count}} dni wcześniej',
+    days_other: '{{count}} dnia wcześniej',
+  },
+  past: 'Ta pora już minęła, więc przypomnienie się nie pojawi.',
+  afterStart: 'Przypomnienie wypada po planowanym rozpoczęciu.',
+  phoneOnly: 'Przypomnienie pojawi się na telefonie, jeśli wcześniej otworzysz na nim Kroplik.',
+  channelName: 'Przypomnienia o zaplanowanych pracach',
+  schedulingFailed: 'Nie udało się ustawić przypomnień. Spróbujemy przy następnym otwarciu.',
+  denied: {
+    title: 'Powiadomienia są wyłączone.',
+    message: 'Przypomnienia są zapisane, ale telefon ich nie pokaże.',
+    action: 'Włącz powiadomienia',
+  },
+  inexact: {
+    title: 'Przypomnienie może się spóźnić.',
+    message: 'Aby przyszło punktualnie, zezwól na „Alarmy i przypomnienia”.',
+    action: 'Zezwól w ustawieniach',
+  },
+};
