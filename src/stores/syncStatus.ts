@@ -1,19 +1,19 @@
 import { create } from 'zustand';
 
-import type { PullProgress } from '@/src/sync/Puller';
+import type { AccountSyncStatus } from '@/src/sync/AccountSync';
 import { buildRecordKey, RECORD_KINDS } from '@/src/sync/syncedRecords';
-import type { SyncActivity } from '@/src/sync/SyncScheduler';
 
 import { getAccountSync } from './activeAccount';
 import { useRecordsStore } from './records';
 
-export interface SyncStatus extends SyncActivity {
-  isOnline: boolean;
-  /** Null unless a pull of several pages is running. */
-  pullProgress: PullProgress | null;
-}
+export type SyncStatus = AccountSyncStatus & { isOnline: boolean };
 
-export const IDLE_SYNC_STATUS = { isSyncing: false, lastError: null, pullProgress: null };
+export const IDLE_SYNC_STATUS: AccountSyncStatus = {
+  isSyncing: false,
+  lastError: null,
+  pullProgress: null,
+  conflictWinner: null,
+};
 
 export const useSyncStatus = create<SyncStatus>(() => ({ ...IDLE_SYNC_STATUS, isOnline: true }));
 

@@ -6,18 +6,26 @@ import { createHttpTransport } from './createHttpTransport';
 import type { LocalReplica, RecordsSnapshot } from './LocalReplica';
 import type { PullProgress } from './Puller';
 import type { Session } from './sessionStorage';
+import type { SyncedRecord } from './syncedRecords';
 import { SyncEngine } from './SyncEngine';
 import { type SyncActivity, SyncScheduler } from './SyncScheduler';
 
 /** Lets the first screen render before the older buckets are parsed. */
 const BACKGROUND_LOAD_DELAY_MS = 500;
 
+export interface AccountSyncStatus extends SyncActivity {
+  /** Null unless a pull of several pages is running. */
+  pullProgress: PullProgress | null;
+  /** The record that most recently won against an edit made on this device. */
+  conflictWinner: SyncedRecord | null;
+}
+
 export interface AccountSyncOptions {
   apiUrl: string;
   storage: KeyValueStorage;
   session: Session;
   onSnapshot: (snapshot: RecordsSnapshot) => void;
-  onStatus: (status: Partial<SyncActivity & { pullProgress: PullProgress | null }>) => void;
+  onStatus: (status: Partial<AccountSyncStatus>) => void;
 }
 
 /** Runs the engine of a signed-in account against the server, from `open` to `close`. */
@@ -45,6 +53,7 @@ export class AccountSync {
       onSnapshot: (snapshot) => {
         if (!signal.aborted) onSnapshot(snapshot);
       },
+      onConflictLost: (conflictWinner) => onStatus({ conflictWinner }),
       onPullProgress: (pullProgress) => {
         if (!signal.aborted) onStatus({ pullProgress });
       },

@@ -99,7 +99,8 @@ export class LocalReplica {
     }
   }
 
-  private getCurrent(key: string): SyncedRecord | undefined {
+  /** Unlike `view`, this also returns a deleted record. */
+  getCurrent(key: string): SyncedRecord | undefined {
     return this.outbox.getLatestVersion(key) ?? this.confirmed.get(key);
   }
 

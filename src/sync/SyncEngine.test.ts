@@ -76,6 +76,18 @@ describe('push', () => {
     expect(server.listRecords('entries')).toHaveLength(250);
   });
 
+  test('reports a lost conflict on the losing device only', async () => {
+    const entry = await saveAndShare('entries', buildEntry());
+    await phone.save('entries', { ...entry, notes: 'earlier' });
+    await laptop.save('entries', { ...entry, notes: 'later' });
+
+    await laptop.synchronize();
+    await phone.synchronize();
+
+    expect(phone.conflictWinners).toMatchObject([{ record: { notes: 'later' } }]);
+    expect(laptop.conflictWinners).toEqual([]);
+  });
+
   test('an edit from a device whose clock is a year slow wins over the version it changed', async () => {
     const entry = await saveAndShare('entries', buildEntry({ notes: 'first' }));
     laptop.clockOffsetMs = -365 * 86_400_000;

@@ -1,10 +1,8 @@
 import { LocalReplica, type LocalReplicaOptions } from './LocalReplica';
 import { Puller, type PullProgress } from './Puller';
-import { PUSH_BATCH_SIZE, pushOutbox } from './pushOutbox';
-import type { SyncTransport } from './transport';
+import { PUSH_BATCH_SIZE, type PushOptions, pushOutbox } from './pushOutbox';
 
-export interface SyncEngineOptions extends LocalReplicaOptions {
-  transport: SyncTransport;
+export interface SyncEngineOptions extends LocalReplicaOptions, PushOptions {
   onPullProgress: (progress: PullProgress | null) => void;
 }
 
@@ -28,7 +26,7 @@ export class SyncEngine {
       await this.retryAfterSubscription();
       let requestCount: number;
       do {
-        requestCount = await pushOutbox(this.replica, this.options.transport);
+        requestCount = await pushOutbox(this.replica, this.options);
         // A write can change more than its record: the entry count, or a deleted plot.
         if (requestCount > 0) await this.puller.pullChanges();
       } while (requestCount >= PUSH_BATCH_SIZE);

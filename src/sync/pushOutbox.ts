@@ -7,6 +7,12 @@ import type { Refusal, SyncTransport } from './transport';
 /** Bounds `unverifiedKeys`, which is rewritten after every request. */
 export const PUSH_BATCH_SIZE = 200;
 
+export interface PushOptions {
+  transport: SyncTransport;
+  /** Called with the server's version when it is newer than the last one saved on this device. */
+  onConflictLost: (winner: SyncedRecord) => void;
+}
+
 /** Versions saved while `version` was in flight stay queued. */
 function removeVersion(item: OutboxItem, version: QueuedVersion): OutboxItem | null {
   const versions = item.versions.filter((queued) => !isSameVersion(queued, version));
@@ -17,6 +23,12 @@ function applyRefusal(item: OutboxItem, version: QueuedVersion, refusal: Refusal
   // An invalid version that a later save has corrected must not hold the correction back.
   const corrected = refusal.isPaymentRequired ? null : removeVersion(item, version);
   return corrected ?? { ...item, refusal };
+}
+
+function isConflictLost(version: QueuedVersion, winner: SyncedRecord): boolean {
+  // The server adds one millisecond to a version that wins a tie.
+  const lagMs = Date.parse(winner.record.updatedAt) - Date.parse(version.record.updatedAt);
+  return lagMs > 1 && version.sequence !== LOST_VERSION_SEQUENCE;
 }
 
 async function confirmVersion(
@@ -45,7 +57,10 @@ async function confirmVersion(
  * Sends a batch of queued versions in the order of their saves, each after its references.
  * Returns the number of requests. Rejects at the first failure that is worth retrying.
  */
-export async function pushOutbox(replica: LocalReplica, transport: SyncTransport): Promise<number> {
+export async function pushOutbox(
+  replica: LocalReplica,
+  { transport, onConflictLost }: PushOptions,
+): Promise<number> {
   const { outbox, confirmed } = replica;
   let requestCount = 0;
 
@@ -73,6 +88,8 @@ export async function pushOutbox(replica: LocalReplica, transport: SyncTransport
     requestCount += 1;
     if ('winner' in result) {
       await confirmVersion(replica, version, result.winner);
+      if (!outbox.items.has(key) && isConflictLost(version, result.winner))
+        onConflictLost(result.winner);
     } else {
       await replica.applyAndPublish(() =>
         outbox.editItem(key, (current) => applyRefusal(current, version, result.refusal)),

@@ -10,6 +10,7 @@ export class TestDevice {
   /** Runs after the server has handled a PUT and before the device sees the response. */
   onPushInFlight = async () => {};
   progressReports = [];
+  conflictWinners = [];
   engine;
 
   private constructor(
@@ -43,6 +44,7 @@ export class TestDevice {
       storage: this.storage,
       userId: this.userId,
       getTime: () => this.server.time + this.clockOffsetMs,
+      onConflictLost: (winner) => this.conflictWinners.push(winner),
       onSnapshot: () => {},
       onPullProgress: (progress) => this.progressReports.push(progress),
       transport: {

@@ -1,0 +1,1 @@
+export { DeletedEntriesScreen as default } from '@/src/features/sync/history/DeletedEntriesScreen';

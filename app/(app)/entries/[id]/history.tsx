@@ -1,0 +1,1 @@
+export { EntryHistoryScreen as default } from '@/src/features/sync/history/EntryHistoryScreen';

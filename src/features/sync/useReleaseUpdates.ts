@@ -1,0 +1,2 @@
+/** Phones get new releases from the app stores. */
+export function useReleaseUpdates(_pathname: string): void {}
