@@ -36,7 +36,7 @@ export function calculateSpending(
     const productRef = product?.id ?? purchase.productRef;
     products.set(productRef, {
       productRef,
-      name: product?.name ?? purchase.productName,
+      name: product?.name ?? purchase.productName ?? null,
       totalPln: pricePln.plus(products.get(productRef)?.totalPln ?? 0),
     });
   }

@@ -10,7 +10,7 @@ function formatText(text: string): string {
   return QUOTED_CHARACTERS.test(literal) ? `"${literal.replaceAll('"', '""')}"` : literal;
 }
 
-function formatField(cell: ExportCell | undefined, type: CellType): string {
+function formatField(cell: ExportCell, type: CellType): string {
   if (!cell) return '';
   if (type === 'text') return formatText(cell);
   return type === 'number' ? cell.replace('.', ',') : cell;

@@ -78,27 +78,25 @@ function defineColumns(
     define(headers.type, 'text', 18, 84, ({ typeLabel }) => typeLabel),
     define(headers.status, 'text', 14, 'secondLine', ({ entry }) => statuses[entry.status]),
     define(headers.plots, 'text', 30, 140, ({ plotNames }) => plotNames),
-    define(headers.crop, 'text', 20, 'secondLine', ({ crop }) => crop ?? null),
-    define(headers.area, 'number', 14, 44, ({ areaHa }) => areaHa ?? null),
-    define(headers.subject, 'text', 28, 140, ({ subject }) => subject ?? null),
-    define(headers.reason, 'text', 28, 'secondLine', ({ reason }) => reason ?? null),
-    define(headers.dose, 'number', 10, 72, ({ dose }) => dose?.value ?? null),
-    define(headers.doseUnit, 'text', 18, 'unit', ({ dose }) => {
-      return dose ? formatUnit(dose.unit) : null;
-    }),
-    define(headers.quantity, 'number', 12, 66, ({ quantity }) => quantity?.value ?? null),
-    define(headers.quantityUnit, 'text', 18, 'unit', ({ quantity }) => {
-      return quantity ? formatUnit(quantity.unit) : null;
-    }),
-    define(headers.water, 'number', 14, 40, ({ entry }) => entry.treatment?.waterLHa ?? null),
+    define(headers.crop, 'text', 20, 'secondLine', ({ crop }) => crop),
+    define(headers.area, 'number', 14, 44, ({ areaHa }) => areaHa),
+    define(headers.subject, 'text', 28, 140, ({ subject }) => subject),
+    define(headers.reason, 'text', 28, 'secondLine', ({ reason }) => reason),
+    define(headers.dose, 'number', 10, 72, ({ dose }) => dose?.value),
+    define(headers.doseUnit, 'text', 18, 'unit', ({ dose }) => dose && formatUnit(dose.unit)),
+    define(headers.quantity, 'number', 12, 66, ({ quantity }) => quantity?.value),
+    define(
+      headers.quantityUnit,
+      'text',
+      18,
+      'unit',
+      ({ quantity }) => quantity && formatUnit(quantity.unit),
+    ),
+    define(headers.water, 'number', 14, 40, ({ entry }) => entry.treatment?.waterLHa),
     define(headers.contractor, 'text', 26, 110, ({ contractorName }) => contractorName),
-    define(headers.sprayer, 'text', 22, 'secondLine', ({ entry }) => {
-      return entry.treatment?.sprayer ?? null;
-    }),
+    define(headers.sprayer, 'text', 22, 'secondLine', ({ entry }) => entry.treatment?.sprayer),
     define(headers.temperature, 'number', 19, 64, ({ entry }) => entry.temperatureC),
-    define(headers.wind, 'number', 14, 'secondLine', ({ entry }) => {
-      return entry.treatment?.windMs ?? null;
-    }),
+    define(headers.wind, 'number', 14, 'secondLine', ({ entry }) => entry.treatment?.windMs),
     define(headers.notes, 'text', 48, 190, ({ entry }) => entry.notes),
   ];
 }

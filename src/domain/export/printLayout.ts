@@ -56,7 +56,7 @@ function formatPrintDay(day: string): string {
   return `${day.slice(8)}.${day.slice(5, 7)}.${day.slice(0, 4)}`;
 }
 
-function formatCell(cell: ExportCell | undefined, type: CellType, separator: string): string {
+function formatCell(cell: ExportCell, type: CellType, separator: string): string {
   if (!cell) return '';
   if (type === 'date') return formatPrintDay(cell);
   return type === 'number' ? cell.replace('.', separator) : cell;

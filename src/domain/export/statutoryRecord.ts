@@ -107,19 +107,27 @@ const define = defineColumn<RecordItem>;
 
 const COLUMNS: ColumnDefinition<RecordItem>[] = [
   define('Lp.', 'number', 7, 36, (_item, rowNumber) => String(rowNumber)),
-  define('Rodzaj zastosowania', 'text', 22, 82, ({ treatment }) => {
-    return USE_TYPE_LABELS[treatment.useType ?? 'surface'];
-  }),
+  define(
+    'Rodzaj zastosowania',
+    'text',
+    22,
+    82,
+    ({ treatment }) => USE_TYPE_LABELS[treatment.useType ?? 'surface'],
+  ),
   define('Data', 'date', 12, 62, ({ entry }) => getEntryDay(entry)),
   define('Godzina rozpoczęcia', 'time', 22, 'secondLine', ({ entry }) => getEntryTime(entry)),
-  define('Pole / kwatera', 'text', 24, 142, ({ plot }) => plot && plot.name),
-  define('Identyfikator działki', 'text', 42, 'secondLine', ({ plot }) => {
-    return plot && formatLocation(plot);
-  }),
-  define('Wielkość obszaru', 'number', 19, 52, ({ size }) => size && size.value),
-  define('Jednostka obszaru', 'text', 20, 'unit', ({ size }) => size && size.unit),
-  define('Uprawa', 'text', 20, 72, ({ plot }) => plot && plot.crop),
-  define('Kod EPPO', 'text', 12, 'secondLine', ({ plot }) => plot && plot.eppoCode),
+  define('Pole / kwatera', 'text', 24, 142, ({ plot }) => plot?.name),
+  define(
+    'Identyfikator działki',
+    'text',
+    42,
+    'secondLine',
+    ({ plot }) => plot && formatLocation(plot),
+  ),
+  define('Wielkość obszaru', 'number', 19, 52, ({ size }) => size?.value),
+  define('Jednostka obszaru', 'text', 20, 'unit', ({ size }) => size?.unit),
+  define('Uprawa', 'text', 20, 72, ({ plot }) => plot?.crop),
+  define('Kod EPPO', 'text', 12, 'secondLine', ({ plot }) => plot?.eppoCode),
   define('Faza BBCH', 'text', 13, 35, ({ treatment }) => treatment.bbchStage),
   define('Nazwa środka', 'text', 28, 112, ({ line }) => line.productName),
   define('Nr zezwolenia', 'text', 17, 'secondLine', ({ permitNo }) => permitNo),
@@ -129,7 +137,7 @@ const COLUMNS: ColumnDefinition<RecordItem>[] = [
   define('Wykonawca', 'text', 26, 84, ({ contractorName }) => contractorName),
   define('Temperatura (°C)', 'number', 19, 62, ({ entry }) => entry.temperatureC),
   define('Wiatr (m/s)', 'number', 14, 'secondLine', ({ treatment }) => treatment.windMs),
-  define('Karencja (dni)', 'number', 16, 46, ({ line }) => line.phiDays?.toString() ?? null),
+  define('Karencja (dni)', 'number', 16, 46, ({ line }) => line.phiDays?.toString()),
   define('Uwagi', 'text', 48, 110, ({ entry }) => entry.notes),
 ];
 

@@ -16,8 +16,8 @@ export interface ExportColumn {
   printLayout: PrintLayout;
 }
 
-/** By column type: any text, a decimal with a point, YYYY-MM-DD or HH:mm. Null is an empty cell. */
-export type ExportCell = string | null;
+/** By column type: any text, a decimal with a point, YYYY-MM-DD or HH:mm. Nullish when empty. */
+export type ExportCell = string | null | undefined;
 
 export type ExportRow = readonly ExportCell[];
 

@@ -6,7 +6,7 @@ const MILLISECONDS_PER_DAY = 86_400_000;
 const UNIX_EPOCH_SERIAL = 25_569;
 
 // Serial numbers are computed here because the library converts Date objects in the device's zone.
-function createCell(cell: ExportCell | undefined, type: CellType): CellObject | null {
+function createCell(cell: ExportCell, type: CellType): CellObject | null {
   if (!cell) return null;
   switch (type) {
     case 'text':

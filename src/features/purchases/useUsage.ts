@@ -1,0 +1,39 @@
+import { useEffect } from 'react';
+import { create } from 'zustand';
+
+import { EMPTY_USAGE, updateUsage, type Usage } from '@/src/domain/stock/usage';
+import { getRecords, useAreEntriesLoaded, useEntries } from '@/src/stores/records';
+
+// Summing twenty seasons at once would block the UI, so each task adds at most this many entries.
+const ENTRIES_PER_TASK = 500;
+
+const useUsageStore = create<{ usage: Usage | null }>(() => ({ usage: null }));
+let partialUsage = EMPTY_USAGE;
+let isUpdateScheduled = false;
+
+function advanceUsage(): void {
+  isUpdateScheduled = false;
+  const { entries } = getRecords();
+  const entryCount = partialUsage.entries.length + ENTRIES_PER_TASK;
+  const isLastTask = entryCount >= entries.length;
+  partialUsage = updateUsage(partialUsage, isLastTask ? entries : entries.slice(0, entryCount));
+  useUsageStore.setState({ usage: isLastTask ? partialUsage : null });
+  if (!isLastTask) scheduleUpdate();
+}
+
+function scheduleUpdate(): void {
+  if (isUpdateScheduled) return;
+  isUpdateScheduled = true;
+  setTimeout(advanceUsage, 0);
+}
+
+/** The products used by all done treatments, shared by every caller. Null until it is summed. */
+export function useUsage(): Usage | null {
+  const entries = useEntries();
+  const areEntriesLoaded = useAreEntriesLoaded();
+  const usage = useUsageStore((state) => state.usage);
+  useEffect(() => {
+    if (areEntriesLoaded && entries !== useUsageStore.getState().usage?.entries) scheduleUpdate();
+  }, [areEntriesLoaded, entries]);
+  return areEntriesLoaded ? usage : null;
+}
