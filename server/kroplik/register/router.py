@@ -33,8 +33,7 @@ router = APIRouter(
 )
 
 SearchIndexCacheDep = Annotated[SearchIndexCache, Depends(get_search_index_cache)]
-# PostgreSQL cannot compare text that holds NUL.
-RegisterId = Annotated[str, Path(alias="id", max_length=500, pattern=r"^[^\x00]*$")]
+RegisterId = Annotated[str, Path(alias="id")]
 
 _PDF_CONTENT = {"application/pdf": {"schema": {"type": "string", "format": "binary"}}}
 

@@ -7,6 +7,7 @@ from typer.testing import CliRunner
 from kroplik.register.cli import app
 from kroplik.register.ministry_files import read_edition
 from tests.register.factories import write_edition
+from tests.register.ministry_server import run_ministry_server
 
 
 @pytest.fixture
@@ -63,3 +64,10 @@ def official_directory():
 def official_edition(official_directory):
     edition, _ = read_edition(official_directory, lambda message: None)
     return edition
+
+
+@pytest.fixture
+def ministry(tmp_path):
+    with run_ministry_server() as server:
+        server.publish_edition(write_edition(tmp_path))
+        yield server

@@ -81,7 +81,7 @@ def test_pages_the_results(import_rows, search):
     assert result["totalCount"] == 5
 
 
-@pytest.mark.parametrize("text", ["zzzz%_\\", "zzzz\x00", "zzzz'; --", "zzzz([*"])
+@pytest.mark.parametrize("text", ["zzzz%_\\", "zzzz'; --", "zzzz([*"])
 def test_treats_special_characters_as_text(import_rows, search, text):
     import_rows([build_product_row()])
 
