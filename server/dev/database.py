@@ -1,6 +1,9 @@
 import psycopg
 from psycopg import sql
 from psycopg.conninfo import conninfo_to_dict
+from sqlalchemy import make_url
+
+from kroplik.core.migrations import migrate_database
 
 
 def connect_to_maintenance_database(database_url: str) -> psycopg.Connection:
@@ -8,7 +11,15 @@ def connect_to_maintenance_database(database_url: str) -> psycopg.Connection:
 
 
 def get_database_name(database_url: str) -> str:
-    return str(conninfo_to_dict(database_url)["dbname"])
+    parameters = conninfo_to_dict(database_url)
+    # As in libpq, the name defaults to the user's.
+    return str(parameters.get("dbname") or parameters.get("user", "postgres"))
+
+
+def build_sibling_url(database_url: str, suffix: str) -> str:
+    """Return the URL of the database on the same server whose name also ends in `suffix`."""
+    url = make_url(database_url).set(database=f"{get_database_name(database_url)}_{suffix}")
+    return url.render_as_string(hide_password=False)
 
 
 def create_database_if_missing(database_url: str) -> None:
@@ -19,6 +30,19 @@ def create_database_if_missing(database_url: str) -> None:
         ).fetchone():
             statement = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
             connection.execute(statement.format(sql.Identifier(name)))
+
+
+def prepare_database(database_url: str) -> None:
+    """Create and migrate the database, or exit with one line that names the fix."""
+    try:
+        create_database_if_missing(database_url)
+    except (psycopg.OperationalError, psycopg.errors.InsufficientPrivilege) as error:
+        cause = str(error).splitlines()[0].rpartition("failed: ")[2]
+        raise SystemExit(
+            f"Cannot use PostgreSQL ({cause}). Start it, and set DATABASE_URL to "
+            "postgresql://USER:PASSWORD@HOST:5432/NAME for a role that may create databases."
+        ) from None
+    migrate_database(database_url)
 
 
 def drop_database(database_url: str) -> None:

@@ -1,8 +1,17 @@
 """Settings, read from environment variables of the same name in upper case."""
 
-from typing import Annotated, Literal
+from typing import Annotated, Literal, TypeVar
 
-from pydantic import EmailStr, Field, HttpUrl, PositiveInt, RedisDsn, SecretStr, field_validator
+from pydantic import (
+    EmailStr,
+    Field,
+    HttpUrl,
+    PositiveInt,
+    RedisDsn,
+    SecretStr,
+    ValidationError,
+    field_validator,
+)
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 
@@ -40,6 +49,14 @@ class Settings(DatabaseSettings):
         return value
 
 
+class HttpServerSettings(EnvironmentSettings):
+    api_host: str = "127.0.0.1"
+    api_port: int = Field(default=8000, ge=1, le=65535)
+    api_worker_count: PositiveInt = 2
+    # Comma-separated addresses or networks whose X-Forwarded-For header is believed.
+    trusted_proxy_addresses: str = "127.0.0.1"
+
+
 class SmtpSettings(EnvironmentSettings):
     smtp_host: str
     smtp_port: int = Field(default=587, ge=1, le=65535)
@@ -47,3 +64,19 @@ class SmtpSettings(EnvironmentSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr = SecretStr("")
     smtp_sender: EmailStr
+
+
+SettingsT = TypeVar("SettingsT", bound=EnvironmentSettings)
+
+
+def read_settings(settings_class: type[SettingsT]) -> SettingsT:
+    """Read the environment, or exit with one line that names each bad variable."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        problems = [
+            f"{str(problem['loc'][0]).upper() if problem['loc'] else 'Environment'}: "
+            f"{problem['msg']}"
+            for problem in error.errors()
+        ]
+        raise SystemExit(f"Invalid settings. {'; '.join(problems)}") from None

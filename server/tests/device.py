@@ -34,6 +34,12 @@ class Device:
         assert response.status_code == 200, response.text
         return response.json()
 
+    def pull_all_pages(self, since=None):
+        pages = [self.pull_page(since)]
+        while pages[-1]["hasMore"]:
+            pages.append(self.pull_page(pages[-1]["nextSince"]))
+        return pages
+
     def list_versions(self, entry_id):
         return self.get(f"/entries/{entry_id}/versions").json()["items"]
 

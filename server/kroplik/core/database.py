@@ -13,7 +13,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
-from kroplik.settings import DatabaseSettings
+from kroplik.settings import DatabaseSettings, read_settings
 
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 8
@@ -85,7 +85,7 @@ def run_job(
     """Run `job` from synchronous code. Without `settings`, read them from the environment."""
 
     async def run_and_close() -> ResultT:
-        database = Database(settings or DatabaseSettings())
+        database = Database(settings or read_settings(DatabaseSettings))
         try:
             return await job(database)
         finally:

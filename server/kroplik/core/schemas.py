@@ -52,8 +52,11 @@ def check_year(value: date) -> date:
 
 
 def normalize_timestamp(value: datetime) -> datetime:
+    # The first check keeps the conversion from overflowing; the conversion can change the year.
     check_year(value)
-    return truncate_to_milliseconds(value.astimezone(UTC))
+    utc_value = value.astimezone(UTC)
+    check_year(utc_value)
+    return truncate_to_milliseconds(utc_value)
 
 
 def format_timestamp(value: datetime) -> str:
