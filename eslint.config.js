@@ -19,6 +19,8 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      // A value and its type may share a name, and tsc reports real redeclarations.
+      '@typescript-eslint/no-redeclare': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       // tsc checks the members of namespace imports, far more quickly.
