@@ -9,6 +9,11 @@ export interface PlotNode {
   quarters: Plot[];
 }
 
+export interface PlotListItem extends PlotNode {
+  /** True for a quarter that is listed under its parent. */
+  isNested: boolean;
+}
+
 /** Commune (TERYT), precinct, an optional map sheet, and the parcel number. */
 const PARCEL_ID_PATTERN = /^\d{6}_\d\.\d{4}\.(?:AR_\d+\.)?\d+(?:\/\d+)*$/;
 
@@ -34,6 +39,13 @@ export function buildPlotTree(plots: readonly Plot[]): PlotNode[] {
   return plots
     .filter(({ parentId }) => !parentId || !rootIds.has(parentId))
     .map((plot) => ({ plot, quarters: rootIds.has(plot.id) ? getQuarters(plot.id, plots) : [] }));
+}
+
+export function flattenPlotTree(nodes: readonly PlotNode[]): PlotListItem[] {
+  return nodes.flatMap((node) => [
+    { ...node, isNested: false },
+    ...node.quarters.map((plot) => ({ plot, quarters: [], isNested: true })),
+  ]);
 }
 
 export function getPlotWithQuarters(plot: Plot, plots: readonly Plot[]): Plot[] {

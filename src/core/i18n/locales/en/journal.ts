@@ -1,1 +1,40 @@
-export const journal = {};
+export const journal = {
+  addEntry: 'Add entry',
+  calculator: 'Sprayer calculator',
+  unsent: 'Waiting to send',
+  reminderAt: 'Reminder: {{time}}',
+  entryCount_one: '{{count}} entry',
+  entryCount_other: '{{count}} entries',
+  search: {
+    open: 'Search the journal',
+    close: 'Close search',
+    placeholder: 'Product, plot, note…',
+  },
+  empty: {
+    title: 'Your journal is ready',
+    message: 'Record a spray, field work, a harvest or a note.',
+    action: 'Add first entry',
+  },
+  noResults: { title: 'Nothing matches', message: 'Try other words or clear the filters.' },
+  overdue: {
+    count_one: '{{count}} overdue plan',
+    count_other: '{{count}} overdue plans',
+    show: 'Show',
+    filter: 'Overdue',
+  },
+  filters: {
+    facets: { types: 'Type', productKeys: 'Product', cropKeys: 'Crop', plotIds: 'Plot' },
+    noOptions: 'Nothing to choose from.',
+    clear: 'Clear filters',
+    showResults_one: 'Show {{count}} entry',
+    showResults_other: 'Show {{count}} entries',
+  },
+  dates: {
+    title: 'Dates',
+    lastDays: 'Last {{dayCount}} days',
+    season: 'Season {{year}}',
+    custom: 'Choose dates',
+    from: 'From',
+    to: 'To',
+  },
+};

@@ -1,1 +1,46 @@
-export const journal = {};
+export const journal = {
+  addEntry: 'Dodaj wpis',
+  calculator: 'Kalkulator oprysku',
+  unsent: 'Czeka na wysłanie',
+  reminderAt: 'Przypomnienie: {{time}}',
+  entryCount_one: '{{count}} wpis',
+  entryCount_few: '{{count}} wpisy',
+  entryCount_many: '{{count}} wpisów',
+  entryCount_other: '{{count}} wpisu',
+  search: {
+    open: 'Szukaj w dzienniku',
+    close: 'Zamknij wyszukiwanie',
+    placeholder: 'Środek, pole, notatka…',
+  },
+  empty: {
+    title: 'Dziennik czeka na pierwszy wpis',
+    message: 'Zapisz oprysk, pracę w polu, zbiór albo notatkę.',
+    action: 'Dodaj pierwszy wpis',
+  },
+  noResults: { title: 'Nic nie pasuje', message: 'Zmień szukane słowa albo wyczyść filtry.' },
+  overdue: {
+    count_one: '{{count}} zaległy plan',
+    count_few: '{{count}} zaległe plany',
+    count_many: '{{count}} zaległych planów',
+    count_other: '{{count}} zaległego planu',
+    show: 'Pokaż',
+    filter: 'Zaległe',
+  },
+  filters: {
+    facets: { types: 'Rodzaj', productKeys: 'Środek', cropKeys: 'Uprawa', plotIds: 'Pole' },
+    noOptions: 'Nie ma z czego wybierać.',
+    clear: 'Wyczyść filtry',
+    showResults_one: 'Pokaż {{count}} wpis',
+    showResults_few: 'Pokaż {{count}} wpisy',
+    showResults_many: 'Pokaż {{count}} wpisów',
+    showResults_other: 'Pokaż {{count}} wpisu',
+  },
+  dates: {
+    title: 'Okres',
+    lastDays: 'Ostatnie {{dayCount}} dni',
+    season: 'Sezon {{year}}',
+    custom: 'Wybierz daty',
+    from: 'Od',
+    to: 'Do',
+  },
+};
