@@ -3,7 +3,7 @@ import { addDays, getYear, type Day } from '@/src/core/dates';
 
 import { getEntriesInRange, getEntryDay } from '../entries';
 import { getOverlappingPlotIds } from '../ground';
-import type { Draft, Entry, MyProduct, Plot, TreatmentDetail } from '../records';
+import type { Entry, MyProduct, Plot, TreatmentDetail } from '../records';
 import { findPhiDays, findProductByRef } from './labelValues';
 
 /** The longest interval that the server accepts, and so the furthest that a plot looks back. */
@@ -22,9 +22,11 @@ export type HarvestCheck =
   | { status: 'unknown' }
   | { status: 'warning'; earliestDay: Day; isLowerBound: boolean };
 
-export function mergeHarvestDates(
-  dates: readonly (HarvestDate | null | undefined)[],
-): HarvestDate | null {
+interface DatedTreatment extends Pick<Entry, 'date' | 'utcOffsetMinutes'> {
+  treatment: Pick<TreatmentDetail, 'kind' | 'treatedPlots' | 'productLines'> | null;
+}
+
+function mergeHarvestDates(dates: readonly (HarvestDate | null | undefined)[]): HarvestDate | null {
   const knownDates = dates.flatMap((date) => date ?? []);
   if (knownDates.length === 0) return null;
   const days = knownDates.flatMap(({ earliestDay }) => earliestDay ?? []);
@@ -45,7 +47,7 @@ export function listTreatedCrops({
  * without an interval takes the one that the user has since typed from the label.
  */
 export function getTreatmentHarvestDate(
-  entry: Draft<Entry>,
+  entry: DatedTreatment,
   products: readonly MyProduct[],
 ): HarvestDate | null {
   const { treatment } = entry;

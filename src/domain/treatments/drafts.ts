@@ -6,6 +6,8 @@ import { getEntryTime } from '../entries';
 import type { Draft, Entry, EntryType, TreatmentDetail } from '../records';
 import { getDefaultReminderAt } from '../reminders';
 
+export const ENTRY_TYPES = ['treatment', 'fieldwork', 'harvest', 'note'] as const;
+
 const DEFAULT_TIME = '08:00';
 
 /** An entry on a later day than `now` is a plan, with a reminder. */

@@ -2,7 +2,7 @@
 import type { Day } from '@/src/core/dates';
 
 import { findPartitionIndex, getEntryDay } from '../entries';
-import type { Entry, MyProduct, Plot, ProductLine } from '../records';
+import type { Entry, MyProduct, Plot, ProductLine, TreatmentDetail } from '../records';
 
 /** Bounds the look-back, so that its cost does not grow with the journal. */
 const MAX_SCANNED_ENTRY_COUNT = 500;
@@ -23,24 +23,29 @@ export function findLastSpray(recentEntries: readonly Entry[]): Entry | null {
   );
 }
 
+export interface ProductUse {
+  line: ProductLine;
+  treatment: TreatmentDetail;
+}
+
 /** Prefers the product's last use on one of `crops`. A use on another crop comes without its reason. */
-export function findLastProductLine(
+export function findLastProductUse(
   recentEntries: readonly Entry[],
   product: MyProduct,
   crops: readonly string[],
-): ProductLine | null {
+): ProductUse | null {
   const uses = recentEntries.flatMap(({ treatment }) => {
     const line = treatment?.productLines.find(
       ({ productRef }) => productRef === product.id || productRef === product.registerId,
     );
-    return treatment && line ? { line, treatedPlots: treatment.treatedPlots } : [];
+    return treatment && line ? { line, treatment } : [];
   });
-  const cropUse = uses.find(({ treatedPlots }) =>
-    treatedPlots.some(({ crop }) => crops.includes(crop)),
+  const cropUse = uses.find(({ treatment }) =>
+    treatment.treatedPlots.some(({ crop }) => crops.includes(crop)),
   );
-  const line = (cropUse ?? uses[0])?.line;
-  if (!line) return null;
-  return cropUse || crops.length === 0 ? line : { ...line, reason: null };
+  const use = cropUse ?? uses[0];
+  if (!use) return null;
+  return cropUse || crops.length === 0 ? use : { ...use, line: { ...use.line, reason: null } };
 }
 
 function sortByRecentIds<T extends { id: string }>(

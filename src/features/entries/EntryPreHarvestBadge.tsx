@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { getToday } from '@/src/core/dates';
+import { useToday } from '@/src/components/useToday';
 import { checkHarvest, getTreatmentHarvestDate } from '@/src/domain/checks/harvestDates';
 import type { Entry } from '@/src/domain/records';
 import { useMyProducts } from '@/src/stores/records';
@@ -10,7 +10,8 @@ import { HarvestCheckBadge } from './HarvestCheckBadge';
 /** Shown only while a done treatment's pre-harvest interval runs. */
 export function EntryPreHarvestBadge({ entry }: { entry: Entry }): ReactNode {
   const products = useMyProducts();
+  const today = useToday();
   if (entry.status !== 'done') return null;
-  const check = checkHarvest(getTreatmentHarvestDate(entry, products), getToday());
+  const check = checkHarvest(getTreatmentHarvestDate(entry, products), today);
   return check.status === 'warning' ? <HarvestCheckBadge check={check} /> : null;
 }

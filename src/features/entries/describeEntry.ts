@@ -1,9 +1,15 @@
-import { sumDecimals, type DecimalValue } from '@/src/core/decimal';
+import { Decimal, sumDecimals, type DecimalValue } from '@/src/core/decimal';
 import { getFormatter } from '@/src/core/formatter';
 import { i18n } from '@/src/core/i18n/i18n';
 import type { Language } from '@/src/core/language';
 import { joinDetails } from '@/src/core/text';
 import { formatCropName } from '@/src/domain/crops';
+import {
+  calculateTotalAmount,
+  scaleAmount,
+  type Dose,
+  type TreatmentExtent,
+} from '@/src/domain/doses';
 import { convertFromHectares } from '@/src/domain/ground';
 import type { AreaUnit, Entry, Plot, TreatmentDetail } from '@/src/domain/records';
 import { findThreatById, findThreatByName, getThreatName } from '@/src/domain/threats';
@@ -24,6 +30,27 @@ const MAX_NOTE_TITLE_LENGTH = 80;
 
 export function formatArea(areaHa: DecimalValue, areaUnit: AreaUnit, language: Language): string {
   return getFormatter(language).formatQuantity(convertFromHectares(areaHa, areaUnit), areaUnit, 4);
+}
+
+/** Returns null when `extent` lacks what the dose's unit needs. */
+export function formatTotalAmount(
+  dose: Dose,
+  extent: TreatmentExtent,
+  language: Language,
+): string | null {
+  const amount = calculateTotalAmount(dose, extent);
+  if (!amount) return null;
+  const { value, unit } = scaleAmount(amount);
+  return getFormatter(language).formatQuantity(value, unit);
+}
+
+export function formatTotalWater(
+  { areaHa, waterLHa }: TreatmentExtent,
+  language: Language,
+): string | null {
+  return areaHa && waterLHa
+    ? getFormatter(language).formatQuantity(new Decimal(areaHa).times(waterLHa), 'l', 1)
+    : null;
 }
 
 /** Reasons are stored in Polish, the language of the statutory record. */

@@ -1,23 +1,6 @@
 import { router } from 'expo-router';
-import * as v from 'valibot';
 
-import { DOSE_UNITS } from '@/src/domain/doses';
-
-const decimalSchema = v.pipe(v.string(), v.decimal());
-const prefillSchema = v.object({
-  plotIds: v.array(v.string()),
-  waterLHa: v.nullable(decimalSchema),
-  productLines: v.array(
-    v.object({
-      productRef: v.string(),
-      productName: v.string(),
-      dose: decimalSchema,
-      doseUnit: v.picklist(DOSE_UNITS),
-    }),
-  ),
-});
-
-export type TreatmentPrefill = v.InferOutput<typeof prefillSchema>;
+import type { TreatmentPrefill } from './editor/treatmentPrefill';
 
 /** Opens the Treatment editor with these values. They travel in the route, so a reload keeps them. */
 export function openTreatmentDraft(prefill: TreatmentPrefill): void {
@@ -25,10 +8,4 @@ export function openTreatmentDraft(prefill: TreatmentPrefill): void {
     pathname: '/entries/new',
     params: { type: 'treatment', prefill: JSON.stringify(prefill) },
   });
-}
-
-/** Returns null for a missing or malformed route parameter. */
-export function parseTreatmentPrefill(parameter: string | undefined): TreatmentPrefill | null {
-  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), prefillSchema), parameter);
-  return result.success ? result.output : null;
 }

@@ -95,6 +95,7 @@ export const entries = {
   plots: {
     add: 'Add plot',
     showAll: 'All…',
+    showRemaining: 'All (+{{remainingCount}})…',
     editAreas: 'Only part of a plot',
     treatedArea: 'Area: {{name}}',
     wholeArea: 'Whole plot: {{area}}',
@@ -117,7 +118,6 @@ export const entries = {
   },
   bbch: {
     search: 'Stage number or description',
-    stage: 'BBCH {{code}}',
     none: 'No stage',
     noResults: 'No such stage. Type its two-digit number.',
   },
@@ -126,15 +126,14 @@ export const entries = {
     plotRequired: 'Choose a plot.',
     productsRequired: 'Add at least one product.',
     tooManyItems: 'Too many items. The limit is {{limit}}.',
-    dayOutOfRange: 'Choose a date from {{minYear}} to {{maxYear}}.',
   },
   detail: {
-    conditions: 'Details',
+    actions: 'Actions',
+    facts: 'Details',
     interval_one: '{{count}}-day pre-harvest interval',
     interval_other: '{{count}}-day pre-harvest interval',
     parcels: 'Parcels: {{ids}}',
     aidField: 'Field in the aid application: {{label}}',
-    measuredTemperature: '{{temperature}} (from the weather service)',
     duplicate: 'Duplicate as planned',
     openCalculator: 'Plan the tank fills',
     openHistory: 'Change history',

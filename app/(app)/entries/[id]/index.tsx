@@ -1,0 +1,1 @@
+export { EntryDetailScreen as default } from '@/src/features/entries/detail/EntryDetailScreen';

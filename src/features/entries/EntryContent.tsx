@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BadgeRow } from '@/src/components/Badge';
+import { Card } from '@/src/components/Card';
+import { Column, Section } from '@/src/components/layout/Section';
+import { Text } from '@/src/components/Text';
+import { useFormatter } from '@/src/core/formatter';
+import { capitalizeText, joinDetails } from '@/src/core/text';
+import { getEntryWallClock } from '@/src/domain/entries';
+import type { Entry } from '@/src/domain/records';
+
+import { EntryFacts } from './detail/EntryFacts';
+import { EntryPlots } from './detail/EntryPlots';
+import { TreatmentProducts } from './detail/TreatmentProducts';
+import { EntryPreHarvestBadge } from './EntryPreHarvestBadge';
+import { EntryStatusBadge } from './EntryStatusBadge';
+import { useEntryDescription } from './useEntryDescription';
+
+interface EntryContentProps {
+  entry: Entry;
+  /** Adds the label checks and the links to plots, which an earlier version of an entry goes without. */
+  isCurrent?: boolean;
+  /** Shown under the heading. */
+  children?: ReactNode;
+}
+
+/** Everything in an entry, read-only. */
+export function EntryContent({ entry, isCurrent = false, children }: EntryContentProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDay } = useFormatter();
+  const { title } = useEntryDescription(entry);
+  const { day, time } = getEntryWallClock(entry);
+  const { type, treatment, notes } = entry;
+  const notesCard = notes ? (
+    <Card>
+      <Text selectable>{notes}</Text>
+    </Card>
+  ) : null;
+
+  return (
+    <Column gap="lg">
+      <Column gap="sm">
+        <Text variant="title" role="heading" aria-level={isCurrent ? 1 : 2}>
+          {type === 'note' ? t('entries.types.note') : title}
+        </Text>
+        <Text color="textSecondary">
+          {joinDetails([capitalizeText(formatDay(day, 'weekdayFull')), time])}
+        </Text>
+        <BadgeRow>
+          <EntryStatusBadge entry={entry} />
+          <EntryPreHarvestBadge entry={entry} />
+        </BadgeRow>
+      </Column>
+      {children}
+      {type === 'note' && notesCard}
+      {treatment && (
+        <TreatmentProducts
+          entry={entry}
+          treatment={treatment}
+          hasChecks={isCurrent && entry.status !== 'cancelled'}
+        />
+      )}
+      <EntryPlots entry={entry} hasLinks={isCurrent} />
+      <EntryFacts entry={entry} />
+      {type !== 'note' && notesCard && (
+        <Section title={t('entries.fields.notes')}>{notesCard}</Section>
+      )}
+    </Column>
+  );
+}

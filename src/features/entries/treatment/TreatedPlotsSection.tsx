@@ -1,0 +1,108 @@
+import SquareDashed from 'lucide-react-native/icons/square-dashed';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/src/components/Chip';
+import { FieldRow } from '@/src/components/form/FieldRow';
+import { DecimalField } from '@/src/components/form/TextField';
+import type { EditorForm } from '@/src/components/form/useEditorForm';
+import { Text } from '@/src/components/Text';
+import { Decimal, sumDecimals } from '@/src/core/decimal';
+import { useFormatter } from '@/src/core/formatter';
+import { joinDetails } from '@/src/core/text';
+import { convertFromHectares } from '@/src/domain/ground';
+import type { TreatedPlot } from '@/src/domain/records';
+import { mergeTreatedPlots } from '@/src/domain/treatments/snapshots';
+import { findRecord, useRecord } from '@/src/stores/records';
+
+import { formatArea } from '../describeEntry';
+import { PlotChips } from '../editor/PlotChips';
+import { useEntrySettings } from '../useEntrySettings';
+import type { TreatmentValues } from './treatmentValues';
+
+interface TreatedAreaFieldProps {
+  treatedPlot: TreatedPlot;
+  form: EditorForm<TreatmentValues>;
+}
+
+function TreatedAreaField({ treatedPlot, form }: TreatedAreaFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatInput, language } = useFormatter();
+  const { areaUnit } = useEntrySettings();
+  const { plotId, name, areaHa } = treatedPlot;
+  const wholeAreaHa = useRecord('plots', plotId)?.areaHa ?? areaHa;
+  const hintKey = new Decimal(areaHa).gt(wholeAreaHa) ? 'aboveWholeArea' : 'wholeArea';
+  return (
+    <DecimalField
+      label={name}
+      accessibleName={t('entries.plots.treatedArea', { name })}
+      placeholder={formatInput(convertFromHectares(wholeAreaHa, areaUnit))}
+      hint={t(`entries.plots.${hintKey}`, { area: formatArea(wholeAreaHa, areaUnit, language) })}
+      unit={areaUnit}
+      {...form.bindText(`treatedAreas.${plotId}`)}
+      value={form.values.treatedAreas[plotId] ?? ''}
+    />
+  );
+}
+
+interface TreatedPlotsSectionProps {
+  form: EditorForm<TreatmentValues>;
+  treatedPlots: TreatedPlot[];
+}
+
+export function TreatedPlotsSection({ form, treatedPlots }: TreatedPlotsSectionProps): ReactNode {
+  const { t } = useTranslation();
+  const { language } = useFormatter();
+  const { areaUnit } = useEntrySettings();
+  const { plotIds, treatedAreas } = form.values;
+  const [areAreasShown, setAreAreasShown] = useState(Object.keys(treatedAreas).length > 0);
+  const mergedPlots = mergeTreatedPlots(treatedPlots);
+  const hasPlots = mergedPlots.length > 0;
+  const totalArea = formatArea(
+    sumDecimals(mergedPlots.map(({ areaHa }) => areaHa)),
+    areaUnit,
+    language,
+  );
+
+  function changePlots(newPlotIds: string[]): void {
+    // The area of a plot whose field disappears is dropped, so that no hidden error can block a save.
+    const shownAreas = Object.entries(treatedAreas).filter(
+      ([plotId]) =>
+        newPlotIds.includes(plotId) &&
+        !newPlotIds.includes(findRecord('plots', plotId)?.parentId ?? ''),
+    );
+    form.setValues({ plotIds: newPlotIds, treatedAreas: Object.fromEntries(shownAreas) });
+  }
+
+  return (
+    <PlotChips
+      title={joinDetails([t('entries.fields.plots'), hasPlots && totalArea])}
+      isMultiple
+      selectedIds={plotIds}
+      error={form.getError('plotIds')}
+      onChange={changePlots}
+      extraChip={
+        hasPlots &&
+        !areAreasShown && (
+          <Chip
+            isAction
+            icon={SquareDashed}
+            label={t('entries.plots.editAreas')}
+            onPress={() => setAreAreasShown(true)}
+          />
+        )
+      }
+    >
+      {mergedPlots.length < plotIds.length && (
+        <Text variant="secondary">{t('entries.plots.countedOnce')}</Text>
+      )}
+      {hasPlots && areAreasShown && (
+        <FieldRow minWidth={140}>
+          {mergedPlots.map((treatedPlot) => (
+            <TreatedAreaField key={treatedPlot.plotId} treatedPlot={treatedPlot} form={form} />
+          ))}
+        </FieldRow>
+      )}
+    </PlotChips>
+  );
+}
