@@ -1,0 +1,40 @@
+import { connectLiveUpdates } from './connectLiveUpdates';
+
+let sockets;
+let onChange;
+let disconnect;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  sockets = [];
+  globalThis.WebSocket = function (url) {
+    sockets.push(Object.assign(this, { url, send: jest.fn(), close: jest.fn() }));
+  };
+  onChange = jest.fn();
+  disconnect = connectLiveUpdates('https://kroplik.example/api', 'secret', onChange);
+});
+afterEach(() => jest.useRealTimers());
+
+test('sends the token in the first message and not in the URL', () => {
+  sockets[0].onopen();
+
+  expect(sockets[0].url).toBe('wss://kroplik.example/api/live');
+  expect(sockets[0].send.mock.calls).toEqual([['{"token":"secret"}']]);
+});
+
+test('reconnects after the server closes the socket', () => {
+  sockets[0].onclose();
+
+  jest.advanceTimersByTime(1_000);
+
+  expect(sockets).toHaveLength(2);
+});
+
+test('does not reconnect after a disconnect', () => {
+  sockets[0].onclose();
+
+  disconnect();
+  jest.advanceTimersByTime(120_000);
+
+  expect(sockets).toHaveLength(1);
+});
