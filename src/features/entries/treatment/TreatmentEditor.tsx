@@ -6,7 +6,7 @@ import { joinDetails } from '@/src/core/text';
 import { getTreatmentHarvestDate, listTreatedCrops } from '@/src/domain/checks/harvestDates';
 import { getTreatmentExtent } from '@/src/domain/doses';
 import type { RegisterProduct } from '@/src/domain/records';
-import { getRegisterProductQueryKey } from '@/src/features/products/useRegisterProduct';
+import { getProductQueryKey } from '@/src/features/products/register/registerQueries';
 import { useContractors, useMyProducts, usePlots } from '@/src/stores/records';
 
 import { TreatmentHarvestNotice } from '../checks/HarvestNotices';
@@ -42,7 +42,7 @@ export function TreatmentEditor(props: EntryEditorProps): ReactNode {
     products,
     contractors,
     findRegisterProduct: (registerId) =>
-      queryClient.getQueryData<RegisterProduct>(getRegisterProductQueryKey(registerId)) ?? null,
+      queryClient.getQueryData<RegisterProduct>(getProductQueryKey(registerId)) ?? null,
   };
   const form = useEntryForm({
     initialValues: getTreatmentValues(draft, plots, areaUnit, formatter),
