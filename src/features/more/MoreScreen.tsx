@@ -1,9 +1,11 @@
 import { router, type Href } from 'expo-router';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Bug from 'lucide-react-native/icons/bug';
 import Calculator from 'lucide-react-native/icons/calculator';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Receipt from 'lucide-react-native/icons/receipt';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
@@ -62,6 +64,8 @@ export function MoreScreen(): ReactNode {
       </Section>
       <Section title={t('more.account')}>
         <RowCard>
+          <LinkRow name="notSent" href="/not-sent" icon={CloudUpload} />
+          <LinkRow name="deletedEntries" href="/deleted-entries" icon={ArchiveRestore} />
           <ListRow
             icon={BadgeCheck}
             tone={status === 'active' ? 'primary' : 'warning'}

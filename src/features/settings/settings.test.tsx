@@ -65,7 +65,7 @@ test.each([
 ])('shows a %s account %i notices of the 3-year duty', async (userType, expectedCount) => {
   await renderApp({ url: '/settings/delete-account', profile: { userType } });
 
-  expect(screen.queryAllByText(/^Ewidencję trzeba przechowywać 3 lata\. $/)).toHaveLength(
+  expect(screen.queryAllByText(/^Ewidencję trzeba przechowywać 3 lata\.$/)).toHaveLength(
     expectedCount,
   );
 });

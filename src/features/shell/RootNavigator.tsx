@@ -26,7 +26,7 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="sign-in" />
         </Stack.Protected>
       </Stack>
-      <AppEffects />
+      <AppEffects isAppOpen={isAppOpen} />
     </>
   );
 }

@@ -8,6 +8,8 @@ export const more = {
     analytics: { title: 'Analizy', subtitle: 'Wydatki, zabiegi i zbiory' },
     contractors: { title: 'Wykonawcy', subtitle: 'Osoby i firmy' },
     calculator: { title: 'Kalkulator oprysku', subtitle: 'Woda, środek i zbiorniki' },
+    notSent: { title: 'Niewysłane', subtitle: 'Zmiany, które czekają na wysłanie' },
+    deletedEntries: { title: 'Usunięte wpisy', subtitle: 'Do przywrócenia przez 30 dni' },
     threats: { title: 'Agrofagi', subtitle: 'Szkodniki, choroby i chwasty' },
   },
   subscription: 'Subskrypcja',
