@@ -8,7 +8,7 @@ A quantity that it does not understand is left out: an unknown limit is better t
 import re
 from collections.abc import Iterator
 from dataclasses import dataclass
-from decimal import Decimal
+from decimal import ROUND_DOWN, Decimal
 
 from kroplik.register.schemas import DoseLimit, RegisterDoseUnit
 from kroplik.register.text import remove_diacritics
@@ -24,7 +24,7 @@ _QUANTITY = re.compile(
         (?P<percent>%)
       | (?P<amount_unit>{_AMOUNT_UNIT})\s*
         (?:srodka|sroka|preparatu)?\s*
-        (?:(?:\+|z\ dodatkiem|w|na)[\d\s,.l-]+(?:ml|l|litrach)\ wody\s*)?  # the carrier
+        (?:(?:\+|z\ dodatkiem|w|na|/)[\d\s,.l-]+(?:ml|l|litrach)\ wody\s*)?  # the carrier
         (?:/\s*na|/|na|w|stosowanym\ na)\s*
         (?P<basis_size>(?-x:{_NUMBER}))?\s*
         (?P<basis_unit>(?-x:{_BASIS_UNIT}))(?![a-z\d])
@@ -39,10 +39,10 @@ _HEADING = re.compile(
 
 # Text between the start of the line, or the previous quantity, and a quantity.
 _OTHER_SUBJECT_PREFIX = re.compile(r"\+|ad[ij]uwant|(?:ilosc|objetosc) (?:wody|cieczy)")
-# Totals for a season, the share of a strip treatment, and sowing rates.
+# Totals for a season, the share of a strip treatment, sowing rates and lower limits.
 _EXCLUDED_PREFIX = re.compile(
-    r"(?:laczn\w+ (?:daw|ilosc)|daw\w+ laczn|calkowita|daw\w+[^:]* (?:sezon|calym okresie))"
-    r"(?!.*jednorazow)|chroniona dawka|norma wysiewu"
+    r"(?:laczn\w+ (?:daw|ilosc)|daw\w+ laczn|calkowita|sumaryczna|daw\w+[^:]* (?:sezon|calym okresie))"
+    r"(?!.*jednorazow)|chronion[ae] dawka|norma wysiewu|minimaln"
 )
 _CONCENTRATION_PREFIX = re.compile(r"stezeni|daw[kc]|^[\d\s,.%(-]*$")
 # Text that directly follows a quantity.
@@ -50,7 +50,9 @@ _CANOPY_SUFFIX = re.compile(
     r"[\s/]*(?:i )?(?:na )?(?:kazdy )?(?:1 ?)?(?:m|metr) wysok"
     r"|[\s/]*(?:na )?10 ?000 ?m|\s*(?:powierzchni )?(?:scian|lwa)"
 )
-_OTHER_BASIS_SUFFIX = re.compile(r"\s*(?:powierzchni )?(?:pnia|rany|kory|etylenu|ctp)|\s*/ ?rok")
+_OTHER_BASIS_SUFFIX = re.compile(
+    r"\s*(?:powierzchni )?(?:pnia|rany|kory|etylenu|ctp)|\s*/ ?rok| przez \d+ godz"
+)
 _PERCENT_RANGE_SUFFIX = re.compile(r"\s*-\s*[\d,]+ ?%")
 _WATER_SUFFIX = re.compile(r"\s*(?:wody|cieczy)")
 _SUBSTRATE_SUFFIX = re.compile(r"\s*(?:podloz|torf|kompost|gleb|substrat)")
@@ -69,7 +71,7 @@ _BASES = {
 _LEAF_WALL_AREA_M2 = 10_000
 _CONCENTRATION_VOLUMES_L = (1, 10, 100, 1000)
 _MAX_VALUE = 1_000_000
-_MAX_DECIMAL_PLACES = 6
+_PRECISION = Decimal("0.0001")
 
 
 @dataclass(frozen=True)
@@ -97,7 +99,7 @@ def _normalize_text(dose_text: str) -> str:
     text = re.sub("[–—−]", "-", remove_diacritics(dose_text))
     text = re.sub(r"(\d+) ?tys\.?|(?<=10)\.000\b", lambda match: f"{match[1] or ''} 000", text)
     # Typing errors that the register repeats: "0,5 I/ha" and "2, 5 l/ha".
-    text = re.sub(r"(?<=\d )i/ha", "l/ha", text)
+    text = re.sub(r"(?<=\d) ?i/ha", " l/ha", text)
     text = re.sub(r"(?<![\d,.])(\d), (\d+ ?(?:l|kg)/)", r"\1,\2", text)
     # A line break after a heading or inside a tank mix does not start a new statement.
     return re.sub(r":\n|\n(?=[+(])|(?<=\+)\n", lambda match: match[0].replace("\n", " "), text)
@@ -182,9 +184,10 @@ def _parse_number(text: str) -> Decimal:
 
 
 def _build_limit(value: Decimal, unit: str) -> DoseLimit | None:
-    """Return None for zero, and for a converted value that has no exact short decimal form."""
-    if not 0 < value < _MAX_VALUE or value != round(value, _MAX_DECIMAL_PLACES):
+    if not _PRECISION <= value < _MAX_VALUE:
         return None
+    # Only a conversion such as 10 ml per 30 m² has more digits.
+    value = value.quantize(_PRECISION, ROUND_DOWN)
     return DoseLimit(value=format(value.normalize(), "f"), unit=RegisterDoseUnit(unit))
 
 
