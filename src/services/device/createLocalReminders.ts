@@ -11,7 +11,9 @@ const CHANNEL_ID = 'reminders';
 function toPermissionStatus(
   permission: Notifications.NotificationPermissionsStatus,
 ): PermissionStatus {
-  if (permission.granted) return 'granted';
+  if (permission.status === 'granted') return 'granted';
+  // On Android the user can switch notifications off while the permission stays granted.
+  if (permission.granted) return 'denied';
   // Android 13 reports the status "denied" even before the first prompt.
   return permission.canAskAgain ? 'undetermined' : 'denied';
 }
@@ -62,10 +64,10 @@ export function createLocalReminders(): Reminders {
     getPermission: async () => toPermissionStatus(await Notifications.getPermissionsAsync()),
 
     async requestPermission() {
-      const { granted } = await Notifications.requestPermissionsAsync({
+      const { status } = await Notifications.requestPermissionsAsync({
         ios: { allowAlert: true, allowSound: true },
       });
-      return granted ? 'granted' : 'denied';
+      return status === 'granted' ? 'granted' : 'denied';
     },
 
     openSettings: () => Linking.openSettings(),
