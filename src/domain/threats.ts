@@ -22,6 +22,8 @@ export interface Threat {
   descriptionEn: string;
   /** The id of the collective threat that includes this one, such as `aphids`. */
   groupId?: string;
+  /** General names by which the register means this threat, but only in uses for `crop`. */
+  host?: { crop: string; registerNames: string[] };
 }
 
 export const THREATS: readonly Threat[] = [

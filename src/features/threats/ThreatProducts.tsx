@@ -20,13 +20,18 @@ import { useMyCrops } from '@/src/features/products/useMyCrops';
 /** The register products that name `threat` or a member of its group, the user's crops first. */
 export function ThreatProducts({ threat }: { threat: Threat }): ReactNode {
   const { t } = useTranslation();
-  const myCrops = useMyCrops();
+  const plotCrops = useMyCrops();
+  // A threat of one host needs no choice of crops.
+  const myCrops = threat.host ? [] : plotCrops;
+  const hostCrops = threat.host ? [threat.host.crop] : [];
   const [isAllSelected, setIsAllSelected] = useState(false);
-  const threatNames = [threat, ...listGroupMembers(threat.id)].flatMap(listRegisterNames);
-  const allSearch = useRegisterSearch({ threatNames });
+  const threatNames = [threat, ...listGroupMembers(threat.id)]
+    .flatMap(listRegisterNames)
+    .concat(threat.host?.registerNames ?? []);
+  const allSearch = useRegisterSearch({ threatNames, crops: hostCrops });
   const myCropSearch = useRegisterSearch({
     threatNames,
-    crops: myCrops.length > 0 ? myCrops : undefined,
+    crops: myCrops.length > 0 ? myCrops : hostCrops,
   });
   const hasNoMyCropProducts = myCropSearch.result?.totalCount === 0;
   const search = isAllSelected || hasNoMyCropProducts ? allSearch : myCropSearch;

@@ -65,7 +65,7 @@ export function ThreatScreen(): ReactNode {
           </Text>
         )}
       </Card>
-      {group && (
+      {group && !threat.host && (
         <Section title={t('threats.detail.group')}>
           <Text variant="secondary">{t('threats.detail.groupHint')}</Text>
           <ThreatLinks threats={[group]} />

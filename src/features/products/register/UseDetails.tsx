@@ -25,18 +25,22 @@ function RegisterText({ label, text }: { label: string; text: string | null }): 
   );
 }
 
-/** One use: its threats and figures, then `children`, then the register's own wording. */
-export function UseDetails({
-  use,
-  children,
-}: {
+interface UseDetailsProps {
   use: RegisterUse;
+  /** False in the starter register, whose dose text only repeats the figures. */
+  hasRegisterText: boolean;
   children: ReactNode;
-}): ReactNode {
+}
+
+/** One use: its threats and figures, then `children`, then the register's own wording. */
+export function UseDetails({ use, hasRegisterText, children }: UseDetailsProps): ReactNode {
   const { t } = useTranslation();
   const { formatQuantity, language } = useFormatter();
-  // No single figure stands for the dose when the register states none or several.
-  const [isTextShown, setIsTextShown] = useState(use.maxDoses.length !== 1);
+  // Only the text tells when each of several limits in one unit applies.
+  const unitCount = new Set(use.maxDoses.map(({ unit }) => unit)).size;
+  const [isTextShown, setIsTextShown] = useState(
+    unitCount === 0 || unitCount < use.maxDoses.length,
+  );
   const threatNames = splitThreatNames(use.threat).map(
     (name) => (language === 'en' && findThreatByName(name)?.nameEn) || name,
   );
@@ -57,6 +61,9 @@ export function UseDetails({
           value={maxDoses.join('; ')}
         />
       )}
+      {maxDoses.length === 0 && !hasRegisterText && (
+        <ValueRow isCompact label={t('products.uses.dose')} value={t('products.uses.seeLabel')} />
+      )}
       {use.bbchRange && (
         <ValueRow
           isCompact
@@ -65,7 +72,7 @@ export function UseDetails({
         />
       )}
       {children}
-      {Boolean(use.dose || use.timing) && (
+      {hasRegisterText && Boolean(use.dose || use.timing) && (
         <Touchable
           aria-expanded={isTextShown}
           onPress={() => setIsTextShown(!isTextShown)}
@@ -77,7 +84,7 @@ export function UseDetails({
           <Icon icon={isTextShown ? ChevronUp : ChevronDown} size={20} color="textSecondary" />
         </Touchable>
       )}
-      {isTextShown && (
+      {hasRegisterText && isTextShown && (
         <>
           <RegisterText label={t('products.uses.dose')} text={use.dose} />
           <RegisterText label={t('products.uses.timing')} text={use.timing} />

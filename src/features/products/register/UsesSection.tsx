@@ -21,16 +21,18 @@ import { UseDetails } from './UseDetails';
 /** Some products list over a hundred crops. */
 const CROP_PAGE_SIZE = 12;
 
-interface LabelValueProps {
+interface UsesSectionProps {
+  product: RegisterProduct;
   myProduct: MyProduct | undefined;
   onEditLabelValues: (crop: string) => unknown;
 }
 
 function CropCard({
   group,
+  product,
   myProduct,
   onEditLabelValues,
-}: LabelValueProps & { group: CropUses }): ReactNode {
+}: UsesSectionProps & { group: CropUses }): ReactNode {
   const { language } = useFormatter();
   // Label values are stored under the plot's crop, which is where the editor's checks read them.
   const labelCrops = group.myCrops.length > 0 ? group.myCrops : [group.crop];
@@ -44,7 +46,7 @@ function CropCard({
           {group.uses.map((use, index) => (
             <Fragment key={index}>
               {index > 0 && <Divider />}
-              <UseDetails use={use}>
+              <UseDetails use={use} hasRegisterText={product.source === 'full'}>
                 {labelCrops.map((crop) => {
                   const values = findLabelValues(myProduct, crop);
                   return (
@@ -66,10 +68,8 @@ function CropCard({
   );
 }
 
-export function UsesSection({
-  product,
-  ...labelValueProps
-}: LabelValueProps & { product: RegisterProduct }): ReactNode {
+export function UsesSection(props: UsesSectionProps): ReactNode {
+  const { product } = props;
   const { t } = useTranslation();
   const myCrops = useMyCrops();
   const [isAllSelected, setIsAllSelected] = useState(false);
@@ -102,7 +102,7 @@ export function UsesSection({
           <Notice message={t('products.uses.noneForMyCrops')} />
         )}
         {groups.slice(0, visibleCount).map((group) => (
-          <CropCard key={group.crop} group={group} {...labelValueProps} />
+          <CropCard key={group.crop} group={group} {...props} />
         ))}
         {groups.length > visibleCount && (
           <Button

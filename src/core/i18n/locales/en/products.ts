@@ -91,6 +91,7 @@ export const products = {
     noneForMyCrops: 'The register lists none of your crops for this product.',
     maxDose: 'Maximum dose',
     dose: 'Dose',
+    seeLabel: 'see the label',
     stage: 'Growth stage',
     timing: 'Timing',
     showText: 'Dose and timing as registered',

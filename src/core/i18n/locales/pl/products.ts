@@ -93,6 +93,7 @@ export const products = {
     noneForMyCrops: 'Rejestr nie wymienia żadnej z Twoich upraw dla tego środka.',
     maxDose: 'Dawka maksymalna',
     dose: 'Dawka',
+    seeLabel: 'według etykiety',
     stage: 'Faza rozwoju',
     timing: 'Termin stosowania',
     showText: 'Dawka i termin według rejestru',

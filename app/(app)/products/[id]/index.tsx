@@ -1,0 +1,1 @@
+export { MyProductScreen as default } from '@/src/features/products/MyProductScreen';

@@ -1,0 +1,1 @@
+export { RegisterProductScreen as default } from '@/src/features/products/register/RegisterProductScreen';

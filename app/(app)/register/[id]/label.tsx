@@ -1,0 +1,1 @@
+export { LabelScreen as default } from '@/src/features/products/label/LabelScreen';

@@ -1,0 +1,1 @@
+export { ThreatScreen as default } from '@/src/features/threats/ThreatScreen';

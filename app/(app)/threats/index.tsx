@@ -1,0 +1,1 @@
+export { ThreatsScreen as default } from '@/src/features/threats/ThreatsScreen';
