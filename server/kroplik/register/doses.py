@@ -41,8 +41,9 @@ _HEADING = re.compile(
 _OTHER_SUBJECT_PREFIX = re.compile(r"\+|ad[ij]uwant|(?:ilosc|objetosc) (?:wody|cieczy)")
 # Totals for a season, the share of a strip treatment, sowing rates and lower limits.
 _EXCLUDED_PREFIX = re.compile(
-    r"(?:laczn\w+ (?:daw|ilosc)|daw\w+ laczn|calkowita|sumaryczna|daw\w+[^:]* (?:sezon|calym okresie))"
-    r"(?!.*jednorazow)|chronion[ae] dawka|norma wysiewu|minimaln"
+    r"(?:laczn\w+ (?:daw|ilosc)|daw\w+ laczn|calkowita|sumaryczna"
+    r"|daw\w+[^:]* (?:sezon|calym okresie))(?!.*jednorazow)"
+    r"|chronion[ae] dawka|norma wysiewu|minimaln"
 )
 _CONCENTRATION_PREFIX = re.compile(r"stezeni|daw[kc]|^[\d\s,.%(-]*$")
 # Text that directly follows a quantity.
