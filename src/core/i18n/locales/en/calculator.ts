@@ -4,7 +4,7 @@ export const calculator = {
   areaUnit: 'Area unit',
   water: 'Water',
   tank: 'Tank',
-  placeholders: { area: 'e.g. 2.5', water: 'e.g. 400', tank: 'e.g. 600', dose: 'e.g. 1.5' },
+  placeholders: { area: 'e.g. 2.5', water: 'e.g. 400', tank: 'e.g. 600' },
   waterPerGardenArea: '{{rate}} is {{gardenRate}} per 100 m².',
   unusualWater: {
     title: 'Unusual water rate.',
@@ -20,7 +20,10 @@ export const calculator = {
   doseOf: 'Dose: {{name}}',
   doseUnitOf: 'Dose unit: {{name}}',
   removeProduct: 'Remove: {{name}}',
-  incomplete: 'Enter the area, the water rate and the tank capacity to see each fill.',
+  incomplete: {
+    title: 'What goes in the tank?',
+    message: 'Enter the area, the water rate and the tank capacity to see each fill.',
+  },
   totals: {
     title: 'You need',
     water: 'water',

@@ -34,7 +34,7 @@ export const exporting = {
       'The record covers done protection treatments. Choose another period or other plots.',
   },
   loading: {
-    title: 'The journal is still loading',
+    title: 'The journal is still loading.',
     message: 'You can export once every entry is on this device.',
   },
   readiness: {

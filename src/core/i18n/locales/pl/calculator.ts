@@ -4,7 +4,7 @@ export const calculator = {
   areaUnit: 'Jednostka obszaru',
   water: 'Woda',
   tank: 'Zbiornik',
-  placeholders: { area: 'np. 2,5', water: 'np. 400', tank: 'np. 600', dose: 'np. 1,5' },
+  placeholders: { area: 'np. 2,5', water: 'np. 400', tank: 'np. 600' },
   waterPerGardenArea: '{{rate}} to {{gardenRate}} na 100 m².',
   unusualWater: {
     title: 'Nietypowa ilość wody.',
@@ -20,7 +20,10 @@ export const calculator = {
   doseOf: 'Dawka: {{name}}',
   doseUnitOf: 'Jednostka dawki: {{name}}',
   removeProduct: 'Usuń: {{name}}',
-  incomplete: 'Wpisz obszar, ilość wody i pojemność zbiornika, a rozpiszemy każde napełnienie.',
+  incomplete: {
+    title: 'Ile wlać do zbiornika?',
+    message: 'Wpisz obszar, ilość wody i pojemność zbiornika, a rozpiszemy każde napełnienie.',
+  },
   totals: {
     title: 'Potrzebujesz',
     water: 'wody',

@@ -35,7 +35,7 @@ export const exporting = {
     statutory: 'Ewidencja obejmuje wykonane zabiegi ochrony. Wybierz inny okres albo inne pola.',
   },
   loading: {
-    title: 'Dziennik jeszcze się wczytuje',
+    title: 'Dziennik jeszcze się wczytuje.',
     message: 'Eksport będzie dostępny, gdy na tym urządzeniu znajdą się wszystkie wpisy.',
   },
   readiness: {

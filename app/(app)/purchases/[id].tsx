@@ -1,0 +1,1 @@
+export { EditPurchaseScreen as default } from '@/src/features/purchases/EditPurchaseScreen';
