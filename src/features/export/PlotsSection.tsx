@@ -44,6 +44,7 @@ export function PlotsSection({ plotIds, onChange }: PlotsSectionProps): ReactNod
       <PlotPickerSheet
         isOpen={isPickerOpen}
         isMultiple
+        isArchivedIncluded
         selectedIds={plotIds}
         onChange={onChange}
         onClose={() => setIsPickerOpen(false)}
