@@ -35,6 +35,8 @@ export interface FilterOption {
 
 type EntryPredicate = (entry: Entry) => boolean;
 
+export const ENTRY_TYPES: readonly EntryType[] = ['treatment', 'fieldwork', 'harvest', 'note'];
+
 export const EMPTY_FILTER: EntryFilter = {
   types: [],
   productKeys: [],

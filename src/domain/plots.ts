@@ -1,6 +1,8 @@
 /** The plot tree, cadastral parcel ids, and what deleting a plot does to its entries. */
-import { sumDecimals } from '@/src/core/decimal';
+import type { Day } from '@/src/core/dates';
+import { Decimal, sumDecimals } from '@/src/core/decimal';
 
+import { getEntriesInRange } from './entries';
 import { getQuarters } from './ground';
 import type { Entry, Plot, TreatedPlot } from './records';
 
@@ -50,6 +52,34 @@ export function flattenPlotTree(nodes: readonly PlotNode[]): PlotListItem[] {
 
 export function getPlotWithQuarters(plot: Plot, plots: readonly Plot[]): Plot[] {
   return [plot, ...getQuarters(plot.id, plots)];
+}
+
+interface EditedGround {
+  /** Undefined for a new plot. */
+  id?: string;
+  parent?: Plot;
+  areaHa: Decimal;
+}
+
+/** Returns both areas when, after the edit, the active quarters add up to more than their plot. */
+export function findAreaOverflow({ id, parent, areaHa }: EditedGround, plots: readonly Plot[]): { quartersAreaHa: Decimal; plotAreaHa: Decimal } | null {
+  const rootId = parent?.id ?? id;
+  if (!rootId) return null;
+  const otherQuarters = getQuarters(rootId, plots).filter((quarter) => !quarter.archived && quarter.id !== id);
+  const quartersAreaHa = sumDecimals(otherQuarters.map((quarter) => quarter.areaHa)).plus(parent ? areaHa : 0);
+  const plotAreaHa = parent ? new Decimal(parent.areaHa) : areaHa;
+  return quartersAreaHa.gt(plotAreaHa) ? { quartersAreaHa, plotAreaHa } : null;
+}
+
+/** Maps each plot id to its earliest planned treatment from `today` on. */
+export function indexNextTreatments(entries: readonly Entry[], today: Day): Map<string, Entry> {
+  const nextTreatments = new Map<string, Entry>();
+  // Entries run newest first, so the last one set for a plot is its earliest.
+  for (const entry of getEntriesInRange(entries, today, null)) {
+    if (entry.type !== 'treatment' || entry.status !== 'planned') continue;
+    for (const plotId of entry.plotIds) nextTreatments.set(plotId, entry);
+  }
+  return nextTreatments;
 }
 
 /** Returns the changed records: archiving a plot archives its quarters. */

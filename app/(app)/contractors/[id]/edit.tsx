@@ -1,0 +1,1 @@
+export { ContractorEditorScreen as default } from '@/src/features/contractors/ContractorEditorScreen';

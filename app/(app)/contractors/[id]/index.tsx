@@ -1,0 +1,1 @@
+export { ContractorScreen as default } from '@/src/features/contractors/ContractorScreen';

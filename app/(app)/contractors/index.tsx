@@ -1,0 +1,1 @@
+export { ContractorsScreen as default } from '@/src/features/contractors/ContractorsScreen';

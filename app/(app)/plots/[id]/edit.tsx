@@ -1,0 +1,1 @@
+export { EditPlotScreen as default } from '@/src/features/plots/PlotEditorScreen';

@@ -1,0 +1,1 @@
+export { NewPlotScreen as default } from '@/src/features/plots/PlotEditorScreen';
