@@ -1,9 +1,12 @@
+import { Decimal } from '@/src/core/decimal';
 import { buildEntry, buildPlot, buildTreatment } from '@/test/factories';
 
 import {
   archivePlot,
   buildPlotTree,
+  findAreaOverflow,
   findBlockingEntries,
+  indexNextTreatments,
   isStandardParcelId,
   parseParcelIds,
   reassignEntry,
@@ -131,4 +134,32 @@ describe('reassignEntry', () => {
 
     expect(plotIds).toEqual(['pears', 'ligol']);
   });
+});
+
+describe('findAreaOverflow', () => {
+  test('returns null when the quarters fill their plot exactly', () => {
+    expect(
+      findAreaOverflow({ id: 'gala', parent: orchard, areaHa: new Decimal('2.4') }, plots),
+    ).toBeNull();
+  });
+
+  test('adds a new quarter to its siblings', () => {
+    const overflow = findAreaOverflow({ parent: orchard, areaHa: new Decimal('0.1') }, plots);
+
+    expect(overflow.quartersAreaHa.toString()).toBe('4.4');
+  });
+
+  test('reports a plot made smaller than its quarters', () => {
+    const overflow = findAreaOverflow({ id: 'orchard', areaHa: new Decimal('4') }, plots);
+
+    expect(overflow.plotAreaHa.toString()).toBe('4');
+  });
+});
+
+test('indexNextTreatments picks the earliest plan that is not overdue', () => {
+  const entries = ['2027-05-20', '2027-05-14', '2027-05-01'].map((day) =>
+    buildTreatment([gala], {}, { id: day, status: 'planned', date: `${day}T06:00:00.000Z` }),
+  );
+
+  expect(indexNextTreatments(entries, '2027-05-13').get('gala').id).toBe('2027-05-14');
 });

@@ -62,11 +62,18 @@ interface EditedGround {
 }
 
 /** Returns both areas when, after the edit, the active quarters add up to more than their plot. */
-export function findAreaOverflow({ id, parent, areaHa }: EditedGround, plots: readonly Plot[]): { quartersAreaHa: Decimal; plotAreaHa: Decimal } | null {
+export function findAreaOverflow(
+  { id, parent, areaHa }: EditedGround,
+  plots: readonly Plot[],
+): { quartersAreaHa: Decimal; plotAreaHa: Decimal } | null {
   const rootId = parent?.id ?? id;
   if (!rootId) return null;
-  const otherQuarters = getQuarters(rootId, plots).filter((quarter) => !quarter.archived && quarter.id !== id);
-  const quartersAreaHa = sumDecimals(otherQuarters.map((quarter) => quarter.areaHa)).plus(parent ? areaHa : 0);
+  const otherQuarters = getQuarters(rootId, plots).filter(
+    (quarter) => !quarter.archived && quarter.id !== id,
+  );
+  const quartersAreaHa = sumDecimals(otherQuarters.map((quarter) => quarter.areaHa)).plus(
+    parent ? areaHa : 0,
+  );
   const plotAreaHa = parent ? new Decimal(parent.areaHa) : areaHa;
   return quartersAreaHa.gt(plotAreaHa) ? { quartersAreaHa, plotAreaHa } : null;
 }

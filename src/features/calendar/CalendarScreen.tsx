@@ -12,11 +12,13 @@ import { SkeletonRows } from '@/src/components/states/SkeletonRows';
 import { useToday } from '@/src/components/useToday';
 import type { Day } from '@/src/core/dates';
 import { getEntriesInRange } from '@/src/domain/entries';
+import { EntryTypeSheet } from '@/src/features/entries/EntryTypeSheet';
 import { DayLabel } from '@/src/features/journal/DayLabel';
 import { EntryRow } from '@/src/features/journal/EntryRow';
 import { SyncIndicator } from '@/src/features/sync/SyncIndicator';
 import { useSyncRefreshControl } from '@/src/features/sync/useSyncRefreshControl';
-import { useAreEntriesLoaded, useEntries } from '@/src/stores/records';
+import { useEntries } from '@/src/stores/records';
+import { useAreRecordsComplete } from '@/src/stores/syncStatus';
 
 import { MonthGrid } from './MonthGrid';
 
@@ -32,7 +34,14 @@ export function CalendarScreen(): ReactNode {
   const actions = (
     <>
       <SyncIndicator />
-      {selectedDay !== today && <Button variant="text" label={t('common.days.today')} accessibleName={t('calendar.backToToday')} onPress={() => setPickedDay(null)} />}
+      {selectedDay !== today && (
+        <Button
+          variant="text"
+          label={t('common.days.today')}
+          accessibleName={t('calendar.backToToday')}
+          onPress={() => setPickedDay(null)}
+        />
+      )}
     </>
   );
 
@@ -42,26 +51,39 @@ export function CalendarScreen(): ReactNode {
       title={t('common.tabs.calendar')}
       actions={actions}
       refreshControl={refreshControl}
-      floatingButton={<FloatingButton label={t('journal.addEntry')} onPress={() => setIsTypeSheetOpen(true)} />}
+      floatingButton={
+        <FloatingButton label={t('journal.addEntry')} onPress={() => setIsTypeSheetOpen(true)} />
+      }
     >
       <MonthGrid selectedDay={selectedDay} onSelectDay={setPickedDay} />
       <Column gap="sm">
         <DayLabel day={selectedDay} />
         <DayEntries day={selectedDay} isPast={selectedDay < today} />
       </Column>
-      <EntryTypeSheet isOpen={isTypeSheetOpen} day={selectedDay} onClose={() => setIsTypeSheetOpen(false)} />
+      <EntryTypeSheet
+        isOpen={isTypeSheetOpen}
+        day={selectedDay}
+        onClose={() => setIsTypeSheetOpen(false)}
+      />
     </Screen>
   );
 }
 
 function DayEntries({ day, isPast }: { day: Day; isPast: boolean }): ReactNode {
   const { t } = useTranslation();
-  const areEntriesLoaded = useAreEntriesLoaded();
+  const areRecordsComplete = useAreRecordsComplete();
   const entries = getEntriesInRange(useEntries(), day, day);
-  if (entries.length === 0 && !areEntriesLoaded) return <SkeletonRows rowCount={1} />;
+  if (entries.length === 0 && !areRecordsComplete) return <SkeletonRows rowCount={1} />;
   return (
     <RowCard>
-      {entries.length === 0 && <ListRow icon={CalendarDays} tone="neutral" title={t('calendar.emptyDay.title')} subtitle={t(isPast ? 'calendar.emptyDay.past' : 'calendar.emptyDay.future')} />}
+      {entries.length === 0 && (
+        <ListRow
+          icon={CalendarDays}
+          tone="neutral"
+          title={t('calendar.emptyDay.title')}
+          subtitle={t(isPast ? 'calendar.emptyDay.past' : 'calendar.emptyDay.future')}
+        />
+      )}
       {[...entries].reverse().map((entry) => (
         <EntryRow key={entry.id} entry={entry} isMarkDoneShown />
       ))}

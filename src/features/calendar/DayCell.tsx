@@ -55,8 +55,15 @@ export function DayCell({ date }: { date?: DateData }): ReactNode {
     .join(', ');
 
   return (
-    <Touchable aria-label={accessibleName} style={[styles.cell, isToday && styles.today, isSelected && styles.selected]} onPress={() => month.onSelectDay(day)}>
-      <Text variant={isSelected || isToday ? 'bodyStrong' : 'body'} maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>
+    <Touchable
+      aria-label={accessibleName}
+      style={[styles.cell, isToday && styles.today, isSelected && styles.selected]}
+      onPress={() => month.onSelectDay(day)}
+    >
+      <Text
+        variant={isSelected || isToday ? 'bodyStrong' : 'body'}
+        maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+      >
         {date.day}
       </Text>
       <View style={styles.dots}>

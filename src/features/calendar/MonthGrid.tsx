@@ -35,7 +35,13 @@ function WeekdayHeader(): ReactNode {
   return (
     <View aria-hidden style={styles.weekdays}>
       {WEEKDAYS.map((weekday) => (
-        <Text key={weekday} variant="secondary" align="center" maxFontSizeMultiplier={MAX_GRID_FONT_SCALE} style={styles.fill}>
+        <Text
+          key={weekday}
+          variant="secondary"
+          align="center"
+          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+          style={styles.fill}
+        >
           {t(`calendar.weekdays.${weekday}`)}
         </Text>
       ))}
@@ -67,17 +73,40 @@ export function MonthGrid({ selectedDay, onSelectDay }: MonthGridProps): ReactNo
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <IconButton icon={ChevronLeft} label={t('calendar.previousMonth')} onPress={() => changeMonth(-1)} />
-        <Text variant="heading" align="center" role="heading" aria-level={2} aria-live="polite" style={styles.fill}>
+        <IconButton
+          icon={ChevronLeft}
+          label={t('calendar.previousMonth')}
+          onPress={() => changeMonth(-1)}
+        />
+        <Text
+          variant="heading"
+          align="center"
+          role="heading"
+          aria-level={2}
+          aria-live="polite"
+          style={styles.fill}
+        >
           {capitalizeText(formatDay(selectedDay, 'monthYear'))}
         </Text>
-        <IconButton icon={ChevronRight} label={t('calendar.nextMonth')} onPress={() => changeMonth(1)} />
+        <IconButton
+          icon={ChevronRight}
+          label={t('calendar.nextMonth')}
+          onPress={() => changeMonth(1)}
+        />
       </View>
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">
         <View collapsable={false}>
           <MonthContext value={{ selectedDay, today, summaries, onSelectDay }}>
             {/* Calendar reads `current` only at mount. */}
-            <Calendar key={month} current={selectedDay} firstDay={MONDAY_INDEX} hideExtraDays customHeader={WeekdayHeader} dayComponent={DayCell} theme={CALENDAR_THEME} />
+            <Calendar
+              key={month}
+              current={selectedDay}
+              firstDay={MONDAY_INDEX}
+              hideExtraDays
+              customHeader={WeekdayHeader}
+              dayComponent={DayCell}
+              theme={CALENDAR_THEME}
+            />
           </MonthContext>
         </View>
       </GestureDetector>
@@ -94,10 +123,21 @@ export function MonthGrid({ selectedDay, onSelectDay }: MonthGridProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.xs, paddingBottom: SPACING.md, gap: SPACING.xs },
+  card: {
+    paddingHorizontal: SPACING.xs,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.md,
+    gap: SPACING.xs,
+  },
   fill: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'center' },
   weekdays: { paddingBottom: SPACING.xs, flexDirection: 'row' },
-  legend: { paddingHorizontal: SPACING.md, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: SPACING.md },
+  legend: {
+    paddingHorizontal: SPACING.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md,
+  },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -42,5 +42,8 @@ export function summarizeMonth(entries: readonly Entry[], month: Month): Map<Day
 export function listDayDots({ doneCount, plannedCount }: DaySummary): DotKind[] {
   const doneDotCount = Math.min(doneCount, MAX_DOT_COUNT - Math.min(plannedCount, 1));
   const plannedDotCount = Math.min(plannedCount, MAX_DOT_COUNT - doneDotCount);
-  return [...Array<DotKind>(doneDotCount).fill('done'), ...Array<DotKind>(plannedDotCount).fill('planned')];
+  return [
+    ...Array<DotKind>(doneDotCount).fill('done'),
+    ...Array<DotKind>(plannedDotCount).fill('planned'),
+  ];
 }

@@ -20,9 +20,19 @@ export function ContractorEditorScreen(): ReactNode {
   const form = useContractorForm(contractor, () => showToast(t('contractors.editor.saved')));
   if (id && !contractor) return <MissingRecordScreen />;
   return (
-    <EditorScreen title={t(contractor ? 'contractors.editor.editTitle' : 'contractors.editor.newTitle')} submitLabel={t('contractors.editor.save')} form={form}>
+    <EditorScreen
+      title={t(contractor ? 'contractors.editor.editTitle' : 'contractors.editor.newTitle')}
+      submitLabel={t('contractors.editor.save')}
+      form={form}
+    >
       <ContactFields form={form} />
-      <TextField isOptional multiline label={t('contractors.editor.notes')} placeholder={t('contractors.editor.notesExample')} {...form.bindText('notes')} />
+      <TextField
+        isOptional
+        multiline
+        label={t('contractors.editor.notes')}
+        placeholder={t('contractors.editor.notesExample')}
+        {...form.bindText('notes')}
+      />
     </EditorScreen>
   );
 }

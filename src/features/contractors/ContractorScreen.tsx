@@ -41,13 +41,23 @@ export function ContractorScreen(): ReactNode {
 
   const actions = (
     <>
-      <IconButton icon={Pencil} label={t('common.actions.edit')} onPress={() => router.push({ pathname: '/contractors/[id]/edit', params: { id } })} />
-      <IconButton icon={Trash} label={t('common.actions.delete')} onPress={() => setIsDeleteDialogOpen(true)} />
+      <IconButton
+        icon={Pencil}
+        label={t('common.actions.edit')}
+        onPress={() => router.push({ pathname: '/contractors/[id]/edit', params: { id } })}
+      />
+      <IconButton
+        icon={Trash}
+        label={t('common.actions.delete')}
+        onPress={() => setIsDeleteDialogOpen(true)}
+      />
     </>
   );
   const summary = (
     <Column gap="lg">
-      <Text variant="title" role="heading" aria-level={1}>{name}</Text>
+      <Text variant="title" role="heading" aria-level={1}>
+        {name}
+      </Text>
       {phone || notes ? (
         <RowCard>
           {phone ? <ValueRow label={t('contractors.editor.phone')} value={phone} /> : null}
@@ -58,8 +68,25 @@ export function ContractorScreen(): ReactNode {
   );
 
   return (
-    <Screen actions={actions} isScrollable={false} footer={phone && <Button icon={Phone} label={t('contractors.call')} onPress={() => callPhoneNumber(phone)} />}>
-      <EntryHistory summary={summary} title={t('contractors.entries')} entries={entries} emptyMessage={t('contractors.noEntries')} />
+    <Screen
+      actions={actions}
+      isScrollable={false}
+      footer={
+        phone && (
+          <Button
+            icon={Phone}
+            label={t('contractors.call')}
+            onPress={() => callPhoneNumber(phone)}
+          />
+        )
+      }
+    >
+      <EntryHistory
+        summary={summary}
+        title={t('contractors.entries')}
+        entries={entries}
+        emptyMessage={t('contractors.noEntries')}
+      />
       <ConfirmDialog
         isOpen={isDeleteDialogOpen}
         title={t('contractors.deletion.title', { name })}

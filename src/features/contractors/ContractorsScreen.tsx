@@ -22,11 +22,29 @@ export function ContractorsScreen(): ReactNode {
   const contractors = useContractors();
   const hasContractors = contractors.length > 0;
   return (
-    <Screen title={t('contractors.title')} isScrollable={!hasContractors} footer={<Button icon={Plus} label={t('contractors.add')} onPress={() => router.push('/contractors/new')} />}>
+    <Screen
+      title={t('contractors.title')}
+      isScrollable={!hasContractors}
+      footer={
+        <Button
+          icon={Plus}
+          label={t('contractors.add')}
+          onPress={() => router.push('/contractors/new')}
+        />
+      }
+    >
       {hasContractors ? (
-        <CardList items={contractors} getKey={({ id }) => id} renderRow={(contractor) => <ContractorRow contractor={contractor} />} />
+        <CardList
+          items={contractors}
+          getKey={({ id }) => id}
+          renderRow={(contractor) => <ContractorRow contractor={contractor} />}
+        />
       ) : (
-        <EmptyState illustration="sprayer" title={t('contractors.empty.title')} message={t('contractors.empty.message')} />
+        <EmptyState
+          illustration="sprayer"
+          title={t('contractors.empty.title')}
+          message={t('contractors.empty.message')}
+        />
       )}
     </Screen>
   );
@@ -37,9 +55,22 @@ function ContractorRow({ contractor: { id, name, phone } }: { contractor: Contra
   return (
     <View style={styles.row}>
       <View style={styles.details}>
-        <ListRow icon={HardHat} title={name} subtitle={phone} trailing={null} onPress={() => router.push({ pathname: '/contractors/[id]', params: { id } })} />
+        <ListRow
+          icon={HardHat}
+          title={name}
+          subtitle={phone}
+          trailing={null}
+          onPress={() => router.push({ pathname: '/contractors/[id]', params: { id } })}
+        />
       </View>
-      {phone ? <IconButton icon={Phone} color="primary" label={t('contractors.callNamed', { name })} onPress={() => callPhoneNumber(phone)} /> : null}
+      {phone ? (
+        <IconButton
+          icon={Phone}
+          color="primary"
+          label={t('contractors.callNamed', { name })}
+          onPress={() => callPhoneNumber(phone)}
+        />
+      ) : null}
     </View>
   );
 }

@@ -20,7 +20,12 @@ interface DateRangeSheetProps {
   onClose: () => void;
 }
 
-export function DateRangeSheet({ range, resultCount, onChange, onClose }: DateRangeSheetProps): ReactNode {
+export function DateRangeSheet({
+  range,
+  resultCount,
+  onChange,
+  onClose,
+}: DateRangeSheetProps): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormatter();
   const today = useToday();
@@ -43,20 +48,45 @@ export function DateRangeSheet({ range, resultCount, onChange, onClose }: DateRa
     <Sheet
       isOpen
       title={t('journal.dates.title')}
-      footer={<FilterSheetFooter resultCount={resultCount} onClear={fromDay ? () => selectRange({ fromDay: null, toDay: null }) : undefined} onClose={onClose} />}
+      footer={
+        <FilterSheetFooter
+          resultCount={resultCount}
+          onClear={fromDay ? () => selectRange({ fromDay: null, toDay: null }) : undefined}
+          onClose={onClose}
+        />
+      }
       onClose={onClose}
     >
       <RowCard>
         {presets.map((preset) => (
-          <OptionRow key={preset.label} title={preset.label} isSelected={!isCustom && preset === matchingPreset} onPress={() => selectRange(preset.range)} />
+          <OptionRow
+            key={preset.label}
+            title={preset.label}
+            isSelected={!isCustom && preset === matchingPreset}
+            onPress={() => selectRange(preset.range)}
+          />
         ))}
-        <OptionRow title={t('journal.dates.custom')} isSelected={isCustom} onPress={selectCustomRange} />
+        <OptionRow
+          title={t('journal.dates.custom')}
+          isSelected={isCustom}
+          onPress={selectCustomRange}
+        />
       </RowCard>
       {isCustom && fromDay && toDay && (
         // Moving one end past the other moves both, so the range is never reversed.
         <FieldRow minWidth={140}>
-          <DateField isCompact label={t('journal.dates.from')} value={fromDay} onChange={(day) => onChange({ fromDay: day, toDay: day > toDay ? day : toDay })} />
-          <DateField isCompact label={t('journal.dates.to')} value={toDay} onChange={(day) => onChange({ fromDay: day < fromDay ? day : fromDay, toDay: day })} />
+          <DateField
+            isCompact
+            label={t('journal.dates.from')}
+            value={fromDay}
+            onChange={(day) => onChange({ fromDay: day, toDay: day > toDay ? day : toDay })}
+          />
+          <DateField
+            isCompact
+            label={t('journal.dates.to')}
+            value={toDay}
+            onChange={(day) => onChange({ fromDay: day < fromDay ? day : fromDay, toDay: day })}
+          />
         </FieldRow>
       )}
     </Sheet>

@@ -11,5 +11,7 @@ export function DayLabel({ day }: { day: Day }): ReactNode {
   const { formatDay, formatRelativeDay } = useFormatter();
   const today = useToday();
   const style = getYear(day) === getYear(today) ? 'weekday' : 'weekdayFull';
-  return <SectionLabel title={joinDetails([formatRelativeDay(day, today), formatDay(day, style)])} />;
+  return (
+    <SectionLabel title={joinDetails([formatRelativeDay(day, today), formatDay(day, style)])} />
+  );
 }

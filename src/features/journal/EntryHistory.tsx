@@ -18,21 +18,45 @@ interface EntryHistoryProps {
 }
 
 /** The body of a plot's or a contractor's page. */
-export function EntryHistory({ summary, title, entries, emptyMessage }: EntryHistoryProps): ReactNode {
+export function EntryHistory({
+  summary,
+  title,
+  entries,
+  emptyMessage,
+}: EntryHistoryProps): ReactNode {
   const { t } = useTranslation();
   const header = (
     <Column gap="xl">
       {summary}
       <View style={styles.titleLine}>
-        <Text variant="heading" role="heading" aria-level={2}>{title}</Text>
-        {entries.length > 0 && <Text variant="secondary">{t('journal.entryCount', { count: entries.length })}</Text>}
+        <Text variant="heading" role="heading" aria-level={2}>
+          {title}
+        </Text>
+        {entries.length > 0 && (
+          <Text variant="secondary">{t('journal.entryCount', { count: entries.length })}</Text>
+        )}
       </View>
     </Column>
   );
-  return <EntryList entries={entries} header={header} empty={<Text color="textSecondary" style={styles.emptyMessage}>{emptyMessage}</Text>} />;
+  return (
+    <EntryList
+      entries={entries}
+      header={header}
+      empty={
+        <Text color="textSecondary" style={styles.emptyMessage}>
+          {emptyMessage}
+        </Text>
+      }
+    />
+  );
 }
 
 const styles = StyleSheet.create({
-  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between' },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
   emptyMessage: { paddingTop: SPACING.sm },
 });

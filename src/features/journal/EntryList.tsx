@@ -8,7 +8,7 @@ import { useToday } from '@/src/components/useToday';
 import { SPACING } from '@/src/core/theme/tokens';
 import { isOverdue } from '@/src/domain/filters';
 import type { Entry } from '@/src/domain/records';
-import { useAreEntriesLoaded } from '@/src/stores/records';
+import { useAreRecordsComplete } from '@/src/stores/syncStatus';
 
 import { DayLabel } from './DayLabel';
 import { buildEntryListItems, type EntryListItem } from './entryListItems';
@@ -29,9 +29,16 @@ interface EntryListProps {
 const WINDOW_STEP = 100;
 
 /** Entries grouped by day. It fills a Screen with `isScrollable={false}`. */
-export function EntryList({ entries, header, empty, resetKey, bottomPadding = SPACING.xl, refreshControl }: EntryListProps): ReactNode {
+export function EntryList({
+  entries,
+  header,
+  empty,
+  resetKey,
+  bottomPadding = SPACING.xl,
+  refreshControl,
+}: EntryListProps): ReactNode {
   const today = useToday();
-  const areEntriesLoaded = useAreEntriesLoaded();
+  const areRecordsComplete = useAreRecordsComplete();
   const listRef = useRef<FlashListRef<EntryListItem>>(null);
   const [listWindow, setListWindow] = useState({ resetKey, size: WINDOW_STEP });
   const windowSize = listWindow.resetKey === resetKey ? listWindow.size : WINDOW_STEP;
@@ -63,11 +70,12 @@ export function EntryList({ entries, header, empty, resetKey, bottomPadding = SP
       getItemType={({ kind }) => kind}
       renderItem={renderItem}
       onEndReached={() => {
-        if (windowSize < entries.length) setListWindow({ resetKey, size: windowSize + WINDOW_STEP });
+        if (windowSize < entries.length)
+          setListWindow({ resetKey, size: windowSize + WINDOW_STEP });
       }}
       onEndReachedThreshold={2}
       ListHeaderComponent={header}
-      ListEmptyComponent={areEntriesLoaded ? empty : <SkeletonRows />}
+      ListEmptyComponent={areRecordsComplete ? empty : <SkeletonRows />}
       refreshControl={refreshControl}
       // Anchoring would push a newly saved entry out of view above the first row.
       maintainVisibleContentPosition={{ disabled: true }}

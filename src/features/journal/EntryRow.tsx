@@ -9,6 +9,7 @@ import { Badge, BadgeRow } from '@/src/components/Badge';
 import { IconTile } from '@/src/components/Icon';
 import { Text } from '@/src/components/Text';
 import { Touchable } from '@/src/components/Touchable';
+import { useToday } from '@/src/components/useToday';
 import { getWallClock } from '@/src/core/dates';
 import { useFormatter } from '@/src/core/formatter';
 import { SPACING } from '@/src/core/theme/tokens';

@@ -28,7 +28,14 @@ interface FacetSheetProps {
 /** Above this many options the sheet is tall, virtualised and searchable. */
 const MAX_SHORT_LIST_LENGTH = 7;
 
-export function FacetSheet({ facet, sources, selectedKeys, resultCount, onChange, onClose }: FacetSheetProps): ReactNode {
+export function FacetSheet({
+  facet,
+  sources,
+  selectedKeys,
+  resultCount,
+  onChange,
+  onClose,
+}: FacetSheetProps): ReactNode {
   const { t } = useTranslation();
   const entries = useEntries();
   const [query, setQuery] = useState('');
@@ -45,7 +52,13 @@ export function FacetSheet({ facet, sources, selectedKeys, resultCount, onChange
           title={label}
           subtitle={entryCount && t('journal.entryCount', { count: entryCount })}
           isSelected={isSelected}
-          onPress={() => onChange(isSelected ? selectedKeys.filter((selectedKey) => selectedKey !== key) : [...selectedKeys, key])}
+          onPress={() =>
+            onChange(
+              isSelected
+                ? selectedKeys.filter((selectedKey) => selectedKey !== key)
+                : [...selectedKeys, key],
+            )
+          }
         />
       </View>
     );
@@ -56,8 +69,18 @@ export function FacetSheet({ facet, sources, selectedKeys, resultCount, onChange
       isOpen
       title={t(`journal.filters.facets.${facet}`)}
       isScrollable={!isLongList}
-      toolbar={isLongList && <SearchField label={t('common.actions.search')} value={query} onChangeText={setQuery} />}
-      footer={<FilterSheetFooter resultCount={resultCount} onClear={selectedKeys.length > 0 ? () => onChange([]) : undefined} onClose={onClose} />}
+      toolbar={
+        isLongList && (
+          <SearchField label={t('common.actions.search')} value={query} onChangeText={setQuery} />
+        )
+      }
+      footer={
+        <FilterSheetFooter
+          resultCount={resultCount}
+          onClear={selectedKeys.length > 0 ? () => onChange([]) : undefined}
+          onClose={onClose}
+        />
+      }
       onClose={onClose}
     >
       {isLongList && (

@@ -65,15 +65,34 @@ export function FilterBar({ filter, resultCount, onChange }: FilterBarProps): Re
   }
 
   const chips = [
-    ...FACETS.map((facet) => ({ sheet: facet, title: t(`journal.filters.facets.${facet}`), value: describeFacet(facet) })),
-    { sheet: 'dates' as const, title: t('journal.dates.title'), value: describeDateRange(filter, today, language) },
+    ...FACETS.map((facet) => ({
+      sheet: facet,
+      title: t(`journal.filters.facets.${facet}`),
+      value: describeFacet(facet),
+    })),
+    {
+      sheet: 'dates' as const,
+      title: t('journal.dates.title'),
+      value: describeDateRange(filter, today, language),
+    },
   ];
-  const activeLabels = [filter.isOverdueOnly && t('journal.overdue.filter'), ...chips.map(({ value }) => value)];
+  const activeLabels = [
+    filter.isOverdueOnly && t('journal.overdue.filter'),
+    ...chips.map(({ value }) => value),
+  ];
 
   return (
     <View>
       <ChipRow isScrollable>
-        {filter.isOverdueOnly && <Chip isSelected role="checkbox" label={t('journal.overdue.filter')} trailingIcon={X} onPress={() => onChange({ isOverdueOnly: false })} />}
+        {filter.isOverdueOnly && (
+          <Chip
+            isSelected
+            role="checkbox"
+            label={t('journal.overdue.filter')}
+            trailingIcon={X}
+            onPress={() => onChange({ isOverdueOnly: false })}
+          />
+        )}
         {chips.map(({ sheet, title, value }) => (
           <FilterChip key={sheet} title={title} value={value} onPress={() => setOpenSheet(sheet)} />
         ))}
@@ -83,18 +102,42 @@ export function FilterBar({ filter, resultCount, onChange }: FilterBarProps): Re
           <Text variant="secondary" aria-live="polite" numberOfLines={2} style={styles.summaryText}>
             {joinDetails([t('journal.entryCount', { count: resultCount }), ...activeLabels])}
           </Text>
-          <Button variant="text" label={t('common.actions.clear')} accessibleName={t('journal.filters.clear')} onPress={() => onChange(EMPTY_FILTER)} />
+          <Button
+            variant="text"
+            label={t('common.actions.clear')}
+            accessibleName={t('journal.filters.clear')}
+            onPress={() => onChange(EMPTY_FILTER)}
+          />
         </View>
       )}
-      {openSheet === 'dates' && <DateRangeSheet range={filter} resultCount={resultCount} onChange={onChange} onClose={closeSheet} />}
+      {openSheet === 'dates' && (
+        <DateRangeSheet
+          range={filter}
+          resultCount={resultCount}
+          onChange={onChange}
+          onClose={closeSheet}
+        />
+      )}
       {openSheet && openSheet !== 'dates' && (
-        <FacetSheet facet={openSheet} sources={sources} selectedKeys={filter[openSheet]} resultCount={resultCount} onChange={(keys) => onChange({ [openSheet]: keys })} onClose={closeSheet} />
+        <FacetSheet
+          facet={openSheet}
+          sources={sources}
+          selectedKeys={filter[openSheet]}
+          resultCount={resultCount}
+          onChange={(keys) => onChange({ [openSheet]: keys })}
+          onClose={closeSheet}
+        />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { marginRight: -SPACING.sm, marginBottom: -SPACING.sm, flexDirection: 'row', alignItems: 'center' },
+  summary: {
+    marginRight: -SPACING.sm,
+    marginBottom: -SPACING.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
   summaryText: { flex: 1 },
 });

@@ -12,13 +12,25 @@ interface FilterSheetFooterProps {
   onClose: () => void;
 }
 
-export function FilterSheetFooter({ resultCount, onClear, onClose }: FilterSheetFooterProps): ReactNode {
+export function FilterSheetFooter({
+  resultCount,
+  onClear,
+  onClose,
+}: FilterSheetFooterProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.row}>
-      <Button variant="outline" label={t('common.actions.clear')} isDisabled={!onClear} onPress={() => onClear?.()} />
+      <Button
+        variant="outline"
+        label={t('common.actions.clear')}
+        isDisabled={!onClear}
+        onPress={() => onClear?.()}
+      />
       <View style={styles.mainAction}>
-        <Button label={t('journal.filters.showResults', { count: resultCount })} onPress={onClose} />
+        <Button
+          label={t('journal.filters.showResults', { count: resultCount })}
+          onPress={onClose}
+        />
       </View>
     </View>
   );

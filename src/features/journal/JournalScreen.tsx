@@ -15,6 +15,7 @@ import { Column } from '@/src/components/layout/Section';
 import { EmptyState } from '@/src/components/states/EmptyState';
 import { SPACING } from '@/src/core/theme/tokens';
 import { EMPTY_FILTER, isFilterActive, type EntryFilter } from '@/src/domain/filters';
+import { EntryTypeSheet } from '@/src/features/entries/EntryTypeSheet';
 import { NotificationsDeniedBanner } from '@/src/features/reminders/NotificationsDeniedBanner';
 import { FirstSyncProgress } from '@/src/features/sync/FirstSyncProgress';
 import { SyncIndicator } from '@/src/features/sync/SyncIndicator';
@@ -49,13 +50,31 @@ export function JournalScreen(): ReactNode {
   const actions = (
     <>
       <SyncIndicator />
-      <IconButton icon={Calculator} label={t('journal.calculator')} onPress={() => router.push('/calculator')} />
-      {hasEntries && <IconButton icon={isSearchOpen ? X : Search} label={t(isSearchOpen ? 'journal.search.close' : 'journal.search.open')} onPress={toggleSearch} />}
+      <IconButton
+        icon={Calculator}
+        label={t('journal.calculator')}
+        onPress={() => router.push('/calculator')}
+      />
+      {hasEntries && (
+        <IconButton
+          icon={isSearchOpen ? X : Search}
+          label={t(isSearchOpen ? 'journal.search.close' : 'journal.search.open')}
+          onPress={toggleSearch}
+        />
+      )}
     </>
   );
   const toolbar = hasEntries && (
     <>
-      {isSearchOpen && <SearchField autoFocus label={t('journal.search.open')} placeholder={t('journal.search.placeholder')} value={filter.query} onChangeText={(query) => changeFilter({ query })} />}
+      {isSearchOpen && (
+        <SearchField
+          autoFocus
+          label={t('journal.search.open')}
+          placeholder={t('journal.search.placeholder')}
+          value={filter.query}
+          onChangeText={(query) => changeFilter({ query })}
+        />
+      )}
       <FilterBar filter={filter} resultCount={entries.length} onChange={changeFilter} />
     </>
   );
@@ -63,17 +82,35 @@ export function JournalScreen(): ReactNode {
     <Column gap="sm">
       <FirstSyncProgress />
       <NotificationsDeniedBanner />
-      {!isFilterActive(appliedFilter) && <OverdueNotice onPress={() => changeFilter({ isOverdueOnly: true })} />}
+      {!isFilterActive(appliedFilter) && (
+        <OverdueNotice onPress={() => changeFilter({ isOverdueOnly: true })} />
+      )}
     </Column>
   );
   const emptyState = hasEntries ? (
-    <EmptyState illustration="search" title={t('journal.noResults.title')} message={t('journal.noResults.message')}>
-      <Button variant="soft" label={t('journal.filters.clear')} onPress={() => setFilter(EMPTY_FILTER)} />
+    <EmptyState
+      illustration="search"
+      title={t('journal.noResults.title')}
+      message={t('journal.noResults.message')}
+    >
+      <Button
+        variant="soft"
+        label={t('journal.filters.clear')}
+        onPress={() => setFilter(EMPTY_FILTER)}
+      />
     </EmptyState>
   ) : (
     <View style={styles.firstUse}>
-      <EmptyState illustration="notebook" title={t('journal.empty.title')} message={t('journal.empty.message')}>
-        <Button icon={Plus} label={t('journal.empty.action')} onPress={() => setIsTypeSheetOpen(true)} />
+      <EmptyState
+        illustration="notebook"
+        title={t('journal.empty.title')}
+        message={t('journal.empty.message')}
+      >
+        <Button
+          icon={Plus}
+          label={t('journal.empty.action')}
+          onPress={() => setIsTypeSheetOpen(true)}
+        />
       </EmptyState>
     </View>
   );
@@ -85,9 +122,20 @@ export function JournalScreen(): ReactNode {
       actions={actions}
       toolbar={toolbar}
       isScrollable={false}
-      floatingButton={hasEntries && <FloatingButton label={t('journal.addEntry')} onPress={() => setIsTypeSheetOpen(true)} />}
+      floatingButton={
+        hasEntries && (
+          <FloatingButton label={t('journal.addEntry')} onPress={() => setIsTypeSheetOpen(true)} />
+        )
+      }
     >
-      <EntryList entries={entries} resetKey={appliedFilter} header={notices} empty={emptyState} bottomPadding={FLOATING_BUTTON_CLEARANCE} refreshControl={refreshControl} />
+      <EntryList
+        entries={entries}
+        resetKey={appliedFilter}
+        header={notices}
+        empty={emptyState}
+        bottomPadding={FLOATING_BUTTON_CLEARANCE}
+        refreshControl={refreshControl}
+      />
       <EntryTypeSheet isOpen={isTypeSheetOpen} onClose={() => setIsTypeSheetOpen(false)} />
     </Screen>
   );

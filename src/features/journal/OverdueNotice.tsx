@@ -24,7 +24,9 @@ export function OverdueNotice({ onPress }: { onPress: () => void }): ReactNode {
       <Text variant="label" color="danger" style={styles.title}>
         {t('journal.overdue.count', { count: overdueCount })}
       </Text>
-      <Text variant="secondaryMedium" color="danger">{t('journal.overdue.show')}</Text>
+      <Text variant="secondaryMedium" color="danger">
+        {t('journal.overdue.show')}
+      </Text>
       <Icon icon={ChevronRight} size={18} color="danger" />
     </Touchable>
   );

@@ -26,14 +26,23 @@ export function listDatePresets(today: Day, language: Language): DatePreset[] {
   ];
 }
 
-export function findDatePreset(presets: readonly DatePreset[], { fromDay, toDay }: DateRange): DatePreset | undefined {
+export function findDatePreset(
+  presets: readonly DatePreset[],
+  { fromDay, toDay }: DateRange,
+): DatePreset | undefined {
   return presets.find(({ range }) => range.fromDay === fromDay && range.toDay === toDay);
 }
 
 /** Returns the preset's name or both dates, and undefined when no range is set. */
-export function describeDateRange(range: DateRange, today: Day, language: Language): string | undefined {
+export function describeDateRange(
+  range: DateRange,
+  today: Day,
+  language: Language,
+): string | undefined {
   const { fromDay, toDay } = range;
   if (!fromDay || !toDay) return undefined;
   const preset = findDatePreset(listDatePresets(today, language), range);
-  return preset?.label ?? [fromDay, toDay].map((day) => formatDay(day, 'numeric', language)).join(' – ');
+  return (
+    preset?.label ?? [fromDay, toDay].map((day) => formatDay(day, 'numeric', language)).join(' – ')
+  );
 }

@@ -7,7 +7,10 @@ export type EntryListItem =
   | { kind: 'entry'; key: string; entry: Entry; isFirstOfDay: boolean; isLastOfDay: boolean };
 
 /** Flattens the first `windowSize` sorted entries into day headings and rows. */
-export function buildEntryListItems(entries: readonly Entry[], windowSize: number): EntryListItem[] {
+export function buildEntryListItems(
+  entries: readonly Entry[],
+  windowSize: number,
+): EntryListItem[] {
   const visibleEntries = entries.slice(0, windowSize);
   const days = visibleEntries.map(getEntryDay);
   return visibleEntries.flatMap((entry, index): EntryListItem[] => {

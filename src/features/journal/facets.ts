@@ -31,16 +31,33 @@ function compareLabels(first: FacetOption, second: FacetOption): number {
   return compareText(first.label, second.label);
 }
 
-export function listFacetOptions(facet: Facet, entries: readonly Entry[], { plots, products, language }: FacetSources): FacetOption[] {
+export function listFacetOptions(
+  facet: Facet,
+  entries: readonly Entry[],
+  { plots, products, language }: FacetSources,
+): FacetOption[] {
   const t = i18n.getFixedT(language);
   switch (facet) {
     case 'types':
-      return ENTRY_TYPES.map((type) => ({ key: type, label: t(`entries.types.${type}`), icon: ENTRY_TYPE_ICONS[type] }));
+      return ENTRY_TYPES.map((type) => ({
+        key: type,
+        label: t(`entries.types.${type}`),
+        icon: ENTRY_TYPE_ICONS[type],
+      }));
     case 'productKeys':
-      return listProductOptions(entries, products).map(({ key, name, entryCount }) => ({ key, label: name, entryCount }));
+      return listProductOptions(entries, products).map(({ key, name, entryCount }) => ({
+        key,
+        label: name,
+        entryCount,
+      }));
     case 'cropKeys':
       return listCropOptions(entries, plots)
-        .map(({ key, name, entryCount }) => ({ key, label: formatCropName(name, language), icon: getCropIcon(name), entryCount }))
+        .map(({ key, name, entryCount }) => ({
+          key,
+          label: formatCropName(name, language),
+          icon: getCropIcon(name),
+          entryCount,
+        }))
         .sort(compareLabels);
     case 'plotIds':
       return flattenPlotTree(buildPlotTree(plots)).map(({ plot, isNested }) => ({
@@ -52,7 +69,11 @@ export function listFacetOptions(facet: Facet, entries: readonly Entry[], { plot
 }
 
 /** Names a selected value without scanning the entries. Undefined for a deleted record. */
-export function findFacetLabel(facet: Facet, key: string, { plots, products, language }: FacetSources): string | undefined {
+export function findFacetLabel(
+  facet: Facet,
+  key: string,
+  { plots, products, language }: FacetSources,
+): string | undefined {
   switch (facet) {
     case 'types':
       return i18n.getFixedT(language)(`entries.types.${key as EntryType}`);

@@ -11,10 +11,15 @@ import { useContractors, useEntries, useMyProducts, usePlots } from '@/src/store
 
 const NAMED_WORK_TYPES = ['pruning', 'mowing'] as const;
 
-function buildSearchLabels(plots: readonly Plot[], contractors: readonly Contractor[], language: Language): Map<string, string> {
+function buildSearchLabels(
+  plots: readonly Plot[],
+  contractors: readonly Contractor[],
+  language: Language,
+): Map<string, string> {
   const t = i18n.getFixedT(language);
   const labels = new Map<string, string>();
-  for (const { id, name, crop, variety } of plots) labels.set(id, joinDetails([name, formatCropName(crop, language), variety]));
+  for (const { id, name, crop, variety } of plots)
+    labels.set(id, joinDetails([name, formatCropName(crop, language), variety]));
   for (const { id, name } of contractors) labels.set(id, name);
   for (const threat of THREATS) labels.set(threat.id, getThreatName(threat, language));
   for (const type of ENTRY_TYPES) labels.set(type, t(`entries.types.${type}`));

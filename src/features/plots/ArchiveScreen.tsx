@@ -33,7 +33,14 @@ export function ArchiveScreen(): ReactNode {
     ]);
     return (
       <View style={styles.row}>
-        <ListRow icon={getCropIcon(plot.crop)} tone="neutral" title={plot.name} titleVariant="heading" subtitle={subtitle} onPress={() => openPlot(plot.id)} />
+        <ListRow
+          icon={getCropIcon(plot.crop)}
+          tone="neutral"
+          title={plot.name}
+          titleVariant="heading"
+          subtitle={subtitle}
+          onPress={() => openPlot(plot.id)}
+        />
         <RestorePlotButton key={plot.id} plot={plot} variant="soft" />
       </View>
     );
@@ -42,9 +49,18 @@ export function ArchiveScreen(): ReactNode {
   return (
     <Screen title={t('plots.archive.title')} isScrollable={nodes.length === 0}>
       {nodes.length === 0 ? (
-        <EmptyState illustration="crate" title={t('plots.archive.emptyTitle')} message={t('plots.archive.emptyMessage')} />
+        <EmptyState
+          illustration="crate"
+          title={t('plots.archive.emptyTitle')}
+          message={t('plots.archive.emptyMessage')}
+        />
       ) : (
-        <CardList items={nodes} getKey={({ plot }) => plot.id} isCardStart={() => true} renderRow={renderNode} />
+        <CardList
+          items={nodes}
+          getKey={({ plot }) => plot.id}
+          isCardStart={() => true}
+          renderRow={renderNode}
+        />
       )}
     </Screen>
   );

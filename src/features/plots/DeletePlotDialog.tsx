@@ -9,7 +9,8 @@ import { useAsyncAction } from '@/src/components/useAsyncAction';
 import { getQuarters } from '@/src/domain/ground';
 import { findBlockingEntries, getPlotWithQuarters } from '@/src/domain/plots';
 import type { Plot } from '@/src/domain/records';
-import { useAreEntriesLoaded, useEntries, usePlots, useRecord } from '@/src/stores/records';
+import { useEntries, usePlots, useRecord } from '@/src/stores/records';
+import { useAreRecordsComplete } from '@/src/stores/syncStatus';
 
 import { saveArchivedPlot } from './plotActions';
 import { PlotPickerSheet } from './PlotPickerSheet';
@@ -25,7 +26,7 @@ interface DeletePlotDialogProps {
 export function DeletePlotDialog({ plot, onDelete, onClose }: DeletePlotDialogProps): ReactNode {
   const { t } = useTranslation();
   const plots = usePlots();
-  const areEntriesLoaded = useAreEntriesLoaded();
+  const areRecordsComplete = useAreRecordsComplete();
   const entryCount = findBlockingEntries(plot, plots, useEntries()).length;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [targetId, setTargetId] = useState<string>();
@@ -37,7 +38,9 @@ export function DeletePlotDialog({ plot, onDelete, onClose }: DeletePlotDialogPr
 
   const { name } = plot;
   const entries = t('journal.entryCount', { count: entryCount });
-  const quarterNames = getQuarters(plot.id, plots).map((quarter) => quarter.name).join(', ');
+  const quarterNames = getQuarters(plot.id, plots)
+    .map((quarter) => quarter.name)
+    .join(', ');
   const quartersText = quarterNames && ` ${t('plots.deletion.quarters', { names: quarterNames })}`;
   const errorNotice = errorMessage && <Notice tone="danger" message={errorMessage} />;
 
@@ -46,15 +49,25 @@ export function DeletePlotDialog({ plot, onDelete, onClose }: DeletePlotDialogPr
     return (
       <Dialog
         isOpen
-        title={target ? t('plots.deletion.reassignTitle', { entries, target: target.name }) : t('plots.deletion.title', { name })}
-        message={areEntriesLoaded ? (target ? t('plots.deletion.reassignMessage', { name }) : t('plots.deletion.message')) + quartersText : t('common.loading')}
+        title={
+          target
+            ? t('plots.deletion.reassignTitle', { entries, target: target.name })
+            : t('plots.deletion.title', { name })
+        }
+        message={
+          areRecordsComplete
+            ? (target
+                ? t('plots.deletion.reassignMessage', { name })
+                : t('plots.deletion.message')) + quartersText
+            : t('common.loading')
+        }
         onClose={onClose}
       >
         {errorNotice}
         <Button
           variant="danger"
           label={t(target ? 'plots.deletion.reassignConfirm' : 'common.actions.delete')}
-          isLoading={isPending || !areEntriesLoaded}
+          isLoading={isPending || !areRecordsComplete}
           onPress={() => run(() => onDelete(target))}
         />
       </Dialog>
@@ -65,12 +78,26 @@ export function DeletePlotDialog({ plot, onDelete, onClose }: DeletePlotDialogPr
     <Dialog
       isOpen
       title={t('plots.deletion.blockedTitle', { name })}
-      message={t(plot.archived ? 'plots.deletion.blockedArchivedMessage' : 'plots.deletion.blockedMessage', { entries })}
+      message={t(
+        plot.archived ? 'plots.deletion.blockedArchivedMessage' : 'plots.deletion.blockedMessage',
+        { entries },
+      )}
       onClose={onClose}
     >
       {errorNotice}
-      {!plot.archived && <Button icon={Archive} label={t('plots.archive.action')} isLoading={isPending} onPress={() => run(() => saveArchivedPlot(plot))} />}
-      <Button variant="soft" label={t('plots.deletion.reassign')} onPress={() => setIsPickerOpen(true)} />
+      {!plot.archived && (
+        <Button
+          icon={Archive}
+          label={t('plots.archive.action')}
+          isLoading={isPending}
+          onPress={() => run(() => saveArchivedPlot(plot))}
+        />
+      )}
+      <Button
+        variant="soft"
+        label={t('plots.deletion.reassign')}
+        onPress={() => setIsPickerOpen(true)}
+      />
       <PlotPickerSheet
         isOpen={isPickerOpen}
         title={t('plots.deletion.targetTitle')}

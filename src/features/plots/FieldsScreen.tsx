@@ -11,18 +11,25 @@ import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/src/components/Floa
 import { SearchField } from '@/src/components/form/SearchField';
 import { Screen } from '@/src/components/layout/Screen';
 import { EmptyState } from '@/src/components/states/EmptyState';
+import { SkeletonRows } from '@/src/components/states/SkeletonRows';
 import { Text } from '@/src/components/Text';
 import { useToday } from '@/src/components/useToday';
 import { useFormatter } from '@/src/core/formatter';
 import { joinDetails } from '@/src/core/text';
 import { SPACING } from '@/src/core/theme/tokens';
 import { removeCoveredQuarters, sumPlotAreas } from '@/src/domain/ground';
-import { buildPlotTree, flattenPlotTree, type PlotListItem } from '@/src/domain/plots';
+import {
+  buildPlotTree,
+  flattenPlotTree,
+  indexNextTreatments,
+  type PlotListItem,
+} from '@/src/domain/plots';
 import { formatArea } from '@/src/features/entries/describeEntry';
 import { useEntrySettings } from '@/src/features/entries/useEntrySettings';
 import { SyncIndicator } from '@/src/features/sync/SyncIndicator';
 import { useSyncRefreshControl } from '@/src/features/sync/useSyncRefreshControl';
 import { useEntries, usePlots } from '@/src/stores/records';
+import { useAreRecordsComplete } from '@/src/stores/syncStatus';
 
 import { searchPlots } from './plotAppearance';
 import { PlotRow, QuarterRow } from './PlotRows';
@@ -37,38 +44,67 @@ export function FieldsScreen(): ReactNode {
   const refreshControl = useSyncRefreshControl();
   const nextTreatments = indexNextTreatments(useEntries(), useToday());
   const plots = usePlots().filter(({ archived }) => !archived);
+  const areRecordsComplete = useAreRecordsComplete();
   const [query, setQuery] = useState('');
   const openNewPlot = (): void => router.push('/plots/new');
 
   function renderPlot({ plot, quarters, isNested }: PlotListItem): ReactNode {
     const nextTreatment = nextTreatments.get(plot.id);
-    return isNested ? <QuarterRow plot={plot} nextTreatment={nextTreatment} /> : <PlotRow plot={plot} quarterCount={quarters.length} nextTreatment={nextTreatment} />;
+    return isNested ? (
+      <QuarterRow plot={plot} nextTreatment={nextTreatment} />
+    ) : (
+      <PlotRow plot={plot} quarterCount={quarters.length} nextTreatment={nextTreatment} />
+    );
   }
 
   const actions = (
     <>
       <SyncIndicator />
-      <IconButton icon={Archive} label={t('plots.archive.title')} onPress={() => router.push('/plots/archive')} />
+      <IconButton
+        icon={Archive}
+        label={t('plots.archive.title')}
+        onPress={() => router.push('/plots/archive')}
+      />
     </>
   );
   if (plots.length === 0) {
     return (
-      <Screen header="tab" title={t('common.tabs.fields')} actions={actions} refreshControl={refreshControl}>
-        <EmptyState illustration="orchard" title={t('plots.empty.title')} message={t('plots.empty.message')}>
-          <Button icon={Plus} label={t('plots.add')} onPress={openNewPlot} />
-        </EmptyState>
+      <Screen
+        header="tab"
+        title={t('common.tabs.fields')}
+        actions={actions}
+        refreshControl={refreshControl}
+      >
+        {areRecordsComplete ? (
+          <EmptyState
+            illustration="orchard"
+            title={t('plots.empty.title')}
+            message={t('plots.empty.message')}
+          >
+            <Button icon={Plus} label={t('plots.add')} onPress={openNewPlot} />
+          </EmptyState>
+        ) : (
+          <SkeletonRows />
+        )}
       </Screen>
     );
   }
 
   const isSearchable = plots.length > MAX_UNSEARCHED_COUNT || query !== '';
-  const summary = joinDetails([t('plots.plotCount', { count: removeCoveredQuarters(plots).length }), formatArea(sumPlotAreas(plots), areaUnit, language)]);
+  const summary = joinDetails([
+    t('plots.plotCount', { count: removeCoveredQuarters(plots).length }),
+    formatArea(sumPlotAreas(plots), areaUnit, language),
+  ]);
   return (
     <Screen
       header="tab"
       title={t('common.tabs.fields')}
       actions={actions}
-      toolbar={isSearchable && <SearchField label={t('plots.search')} value={query} onChangeText={setQuery} />}
+      toolbar={
+        isSearchable && (
+          <SearchField label={t('plots.search')} value={query} onChangeText={setQuery} />
+        )
+      }
       isScrollable={false}
       floatingButton={<FloatingButton label={t('plots.add')} onPress={openNewPlot} />}
     >
@@ -77,7 +113,13 @@ export function FieldsScreen(): ReactNode {
         getKey={({ plot }) => plot.id}
         isCardStart={({ isNested }) => !isNested}
         renderRow={renderPlot}
-        header={query ? null : <Text variant="secondary" style={styles.summary}>{summary}</Text>}
+        header={
+          query ? null : (
+            <Text variant="secondary" style={styles.summary}>
+              {summary}
+            </Text>
+          )
+        }
         empty={
           <EmptyState illustration="search" title={t('plots.noResults')}>
             <Button variant="soft" label={t('plots.clearSearch')} onPress={() => setQuery('')} />

@@ -11,6 +11,7 @@ import { Text } from '@/src/components/Text';
 import { parseDecimalInput } from '@/src/core/decimal';
 import { useFormatter } from '@/src/core/formatter';
 import { convertToHectares } from '@/src/domain/ground';
+import { findAreaOverflow } from '@/src/domain/plots';
 import type { Plot } from '@/src/domain/records';
 import { formatArea } from '@/src/features/entries/describeEntry';
 import { useEntrySettings } from '@/src/features/entries/useEntrySettings';
@@ -51,23 +52,42 @@ function PlotEditor({ plot, parent, areParcelsFocused = false }: PlotEditorProps
   const { isProfessional } = useEntrySettings();
   const plots = usePlots();
   const kind = parent ? 'quarter' : 'plot';
-  const { form, areaUnit } = usePlotForm({ plot, parent, onSaved: () => showToast(t(`plots.editor.${kind}.saved`)) });
+  const { form, areaUnit } = usePlotForm({
+    plot,
+    parent,
+    onSaved: () => showToast(t(`plots.editor.${kind}.saved`)),
+  });
   const area = parseDecimalInput(form.values.area);
   // After a save the stored plots include the new quarter, which would then count twice.
-  const overflow = area?.gt(0) && !form.isSaving && !form.isSaved ? findAreaOverflow({ id: plot?.id, parent, areaHa: convertToHectares(area, areaUnit) }, plots) : null;
+  const overflow =
+    area?.gt(0) && !form.isSaving && !form.isSaved
+      ? findAreaOverflow({ id: plot?.id, parent, areaHa: convertToHectares(area, areaUnit) }, plots)
+      : null;
 
   return (
-    <EditorScreen title={t(`plots.editor.${kind}.${plot ? 'editTitle' : 'newTitle'}`)} submitLabel={t(`plots.editor.${kind}.save`)} form={form}>
+    <EditorScreen
+      title={t(`plots.editor.${kind}.${plot ? 'editTitle' : 'newTitle'}`)}
+      submitLabel={t(`plots.editor.${kind}.save`)}
+      form={form}
+    >
       {parent && <Text color="textSecondary">{t('plots.quarterOf', { name: parent.name })}</Text>}
       <RequiredPlotFields form={form} areaUnit={areaUnit} isQuarter={kind === 'quarter'} />
       {overflow && (
         <Notice
           tone="warning"
-          message={t('plots.editor.quartersExceed', { quartersArea: formatArea(overflow.quartersAreaHa, areaUnit, language), plotArea: formatArea(overflow.plotAreaHa, areaUnit, language) })}
+          message={t('plots.editor.quartersExceed', {
+            quartersArea: formatArea(overflow.quartersAreaHa, areaUnit, language),
+            plotArea: formatArea(overflow.plotAreaHa, areaUnit, language),
+          })}
         />
       )}
       {plot && form.values.crop !== plot.crop && <Notice message={t('plots.editor.historyKept')} />}
-      <TextField isOptional label={t('plots.fields.variety')} placeholder={t('plots.editor.varietyExample')} {...form.bindText('variety')} />
+      <TextField
+        isOptional
+        label={t('plots.fields.variety')}
+        placeholder={t('plots.editor.varietyExample')}
+        {...form.bindText('variety')}
+      />
       {isProfessional && <StatutoryPlotFields form={form} isFocused={areParcelsFocused} />}
       <TextField isOptional multiline label={t('plots.fields.notes')} {...form.bindText('notes')} />
     </EditorScreen>

@@ -34,7 +34,9 @@ function NextTreatmentBadge({ entry }: { entry: Entry }): ReactNode {
   const today = useToday();
   const { day, time } = getEntryWallClock(entry);
   const dayText = formatRelativeDay(day, today)?.toLowerCase() ?? formatDay(day, 'short');
-  return <Badge tone="planned" icon={Clock} label={t('plots.nextTreatment', { day: dayText, time })} />;
+  return (
+    <Badge tone="planned" icon={Clock} label={t('plots.nextTreatment', { day: dayText, time })} />
+  );
 }
 
 interface PlotRowProps {
@@ -43,7 +45,11 @@ interface PlotRowProps {
 }
 
 /** A plot that has quarters leaves the pre-harvest badge to their rows. */
-export function PlotRow({ plot, quarterCount, nextTreatment }: PlotRowProps & { quarterCount: number }): ReactNode {
+export function PlotRow({
+  plot,
+  quarterCount,
+  nextTreatment,
+}: PlotRowProps & { quarterCount: number }): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormatter();
   const { areaUnit } = useEntrySettings();
@@ -53,7 +59,10 @@ export function PlotRow({ plot, quarterCount, nextTreatment }: PlotRowProps & { 
       icon={getCropIcon(plot.crop)}
       title={plot.name}
       titleVariant="heading"
-      subtitle={joinDetails([describePlot(plot, areaUnit, language), quarterCount > 0 && t('plots.quarterCount', { count: quarterCount })])}
+      subtitle={joinDetails([
+        describePlot(plot, areaUnit, language),
+        quarterCount > 0 && t('plots.quarterCount', { count: quarterCount }),
+      ])}
       onPress={() => openPlot(plot.id)}
     >
       {(nextTreatment || hasHarvestDate) && (
@@ -78,7 +87,11 @@ export function QuarterRow({ plot, nextTreatment }: PlotRowProps): ReactNode {
           <Text variant="secondary"> · {formatArea(plot.areaHa, areaUnit, language)}</Text>
         </Text>
         {nextTreatment && <NextTreatmentBadge entry={nextTreatment} />}
-        {plot.archived ? <Badge icon={Archive} label={t('plots.archive.badge')} /> : <PreHarvestBadge plotId={plot.id} />}
+        {plot.archived ? (
+          <Badge icon={Archive} label={t('plots.archive.badge')} />
+        ) : (
+          <PreHarvestBadge plotId={plot.id} />
+        )}
       </View>
       <Icon icon={ChevronRight} size={20} color="textSecondary" />
     </Touchable>
@@ -86,7 +99,13 @@ export function QuarterRow({ plot, nextTreatment }: PlotRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  quarter: { minHeight: SIZES.touchTarget, paddingVertical: SPACING.md, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  quarter: {
+    minHeight: SIZES.touchTarget,
+    paddingVertical: SPACING.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
   quarterContent: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   quarterName: { flexGrow: 1, flexShrink: 1 },
 });

@@ -13,6 +13,7 @@ import { ConfirmDialog } from '@/src/components/overlays/ConfirmDialog';
 import { MissingRecordScreen } from '@/src/components/states/MissingRecordScreen';
 import { EMPTY_FILTER } from '@/src/domain/filters';
 import type { Plot } from '@/src/domain/records';
+import { EntryTypeSheet } from '@/src/features/entries/EntryTypeSheet';
 import { EntryHistory } from '@/src/features/journal/EntryHistory';
 import { useFilteredEntries } from '@/src/features/journal/useFilteredEntries';
 import { useRecord } from '@/src/stores/records';
@@ -41,16 +42,39 @@ export function PlotScreen(): ReactNode {
 
   const actions = (
     <>
-      <IconButton icon={Pencil} label={t('common.actions.edit')} onPress={() => router.push({ pathname: '/plots/[id]/edit', params: { id } })} />
-      {!plot.archived && <IconButton icon={Archive} label={t('plots.archive.action')} onPress={() => setOverlay('archive')} />}
-      <IconButton icon={Trash} label={t('common.actions.delete')} onPress={() => setOverlay('delete')} />
+      <IconButton
+        icon={Pencil}
+        label={t('common.actions.edit')}
+        onPress={() => router.push({ pathname: '/plots/[id]/edit', params: { id } })}
+      />
+      {!plot.archived && (
+        <IconButton
+          icon={Archive}
+          label={t('plots.archive.action')}
+          onPress={() => setOverlay('archive')}
+        />
+      )}
+      <IconButton
+        icon={Trash}
+        label={t('common.actions.delete')}
+        onPress={() => setOverlay('delete')}
+      />
     </>
   );
-  const footer = plot.archived ? <RestorePlotButton plot={plot} variant="primary" /> : <Button icon={Plus} label={t('journal.addEntry')} onPress={() => setOverlay('entryType')} />;
+  const footer = plot.archived ? (
+    <RestorePlotButton plot={plot} variant="primary" />
+  ) : (
+    <Button icon={Plus} label={t('journal.addEntry')} onPress={() => setOverlay('entryType')} />
+  );
 
   return (
     <Screen actions={actions} footer={footer} isScrollable={false}>
-      <EntryHistory summary={<PlotSummary plot={plot} />} title={t('plots.page.history')} entries={entries} emptyMessage={t('plots.page.noHistory')} />
+      <EntryHistory
+        summary={<PlotSummary plot={plot} />}
+        title={t('plots.page.history')}
+        entries={entries}
+        emptyMessage={t('plots.page.noHistory')}
+      />
       <EntryTypeSheet isOpen={overlay === 'entryType'} plotId={id} onClose={closeOverlay} />
       <ConfirmDialog
         isOpen={overlay === 'archive'}
@@ -61,7 +85,9 @@ export function PlotScreen(): ReactNode {
         onConfirm={() => saveArchivedPlot(plot)}
         onClose={closeOverlay}
       />
-      {overlay === 'delete' && <DeletePlotDialog plot={plot} onDelete={handleDelete} onClose={closeOverlay} />}
+      {overlay === 'delete' && (
+        <DeletePlotDialog plot={plot} onDelete={handleDelete} onClose={closeOverlay} />
+      )}
     </Screen>
   );
 }

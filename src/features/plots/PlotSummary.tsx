@@ -41,7 +41,9 @@ export function PlotSummary({ plot }: { plot: Plot }): ReactNode {
   return (
     <Column gap="lg">
       <Column gap="xs">
-        <Text variant="title" role="heading" aria-level={1}>{plot.name}</Text>
+        <Text variant="title" role="heading" aria-level={1}>
+          {plot.name}
+        </Text>
         {parent && <Text color="textSecondary">{t('plots.quarterOf', { name: parent.name })}</Text>}
         <BadgeRow>
           {plot.archived && <Badge icon={Archive} label={t('plots.archive.badge')} />}
@@ -49,19 +51,36 @@ export function PlotSummary({ plot }: { plot: Plot }): ReactNode {
         </BadgeRow>
       </Column>
       <RowCard>
-        {Object.entries(values).map(([field, value]) => (value ? <ValueRow key={field} label={t(`plots.fields.${field as keyof typeof values}`)} value={value} /> : null))}
+        {Object.entries(values).map(([field, value]) =>
+          value ? (
+            <ValueRow
+              key={field}
+              label={t(`plots.fields.${field as keyof typeof values}`)}
+              value={value}
+            />
+          ) : null,
+        )}
         {plot.notes ? <ValueRow label={t('plots.fields.notes')} value={plot.notes} /> : null}
       </RowCard>
       {(canAddQuarter || quarters.length > 0) && (
         <Section title={t('plots.page.quarters')}>
           {quarters.length > 0 && (
             <RowCard>
-              {quarters.map((quarter) => <QuarterRow key={quarter.id} plot={quarter} />)}
+              {quarters.map((quarter) => (
+                <QuarterRow key={quarter.id} plot={quarter} />
+              ))}
             </RowCard>
           )}
           {canAddQuarter && (
             <ChipRow>
-              <Chip isAction icon={Plus} label={t('plots.addQuarter')} onPress={() => router.push({ pathname: '/plots/new', params: { parentId: plot.id } })} />
+              <Chip
+                isAction
+                icon={Plus}
+                label={t('plots.addQuarter')}
+                onPress={() =>
+                  router.push({ pathname: '/plots/new', params: { parentId: plot.id } })
+                }
+              />
             </ChipRow>
           )}
         </Section>

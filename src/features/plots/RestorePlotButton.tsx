@@ -9,8 +9,23 @@ import type { Plot } from '@/src/domain/records';
 
 import { saveRestoredPlot } from './plotActions';
 
-export function RestorePlotButton({ plot, variant }: { plot: Plot; variant: 'primary' | 'soft' }): ReactNode {
+export function RestorePlotButton({
+  plot,
+  variant,
+}: {
+  plot: Plot;
+  variant: 'primary' | 'soft';
+}): ReactNode {
   const { t } = useTranslation();
   const { run, isPending } = useAsyncAction(() => saveRestoredPlot(plot).catch(showErrorToast));
-  return <Button variant={variant} icon={ArchiveRestore} label={t('plots.archive.restore')} accessibleName={t('plots.archive.restoreNamed', { name: plot.name })} isLoading={isPending} onPress={run} />;
+  return (
+    <Button
+      variant={variant}
+      icon={ArchiveRestore}
+      label={t('plots.archive.restore')}
+      accessibleName={t('plots.archive.restoreNamed', { name: plot.name })}
+      isLoading={isPending}
+      onPress={run}
+    />
+  );
 }

@@ -1,6 +1,12 @@
 import { showToast } from '@/src/components/overlays/Toast';
 import { i18n } from '@/src/core/i18n/i18n';
-import { archivePlot, findBlockingEntries, getPlotWithQuarters, reassignEntry, restorePlot } from '@/src/domain/plots';
+import {
+  archivePlot,
+  findBlockingEntries,
+  getPlotWithQuarters,
+  reassignEntry,
+  restorePlot,
+} from '@/src/domain/plots';
 import type { Plot } from '@/src/domain/records';
 import { getRecords, saveRecords } from '@/src/stores/records';
 import type { RecordChange } from '@/src/sync/syncedRecords';
@@ -30,7 +36,13 @@ export async function deletePlot(plot: Plot, target?: Plot): Promise<void> {
   });
   const deletedAt = new Date().toISOString();
   // Quarters go first, so that the server never holds a live quarter of a deleted plot.
-  const plotChanges = toPlotChanges(deletedPlots.map((deletedPlot) => ({ ...deletedPlot, deletedAt })).reverse());
+  const plotChanges = toPlotChanges(
+    deletedPlots.map((deletedPlot) => ({ ...deletedPlot, deletedAt })).reverse(),
+  );
   await saveRecords([...entryChanges, ...plotChanges]);
-  showToast(target ? i18n.t('plots.deletion.reassigned', { target: target.name }) : i18n.t('plots.deletion.deleted', { name: plot.name }));
+  showToast(
+    target
+      ? i18n.t('plots.deletion.reassigned', { target: target.name })
+      : i18n.t('plots.deletion.deleted', { name: plot.name }),
+  );
 }

@@ -15,7 +15,7 @@ import Wheat from 'lucide-react-native/icons/wheat';
 import type { IconComponent } from '@/src/components/Icon';
 import type { Language } from '@/src/core/language';
 import { joinDetails, matchesQuery } from '@/src/core/text';
-import { findCrop, formatCropName } from '@/src/domain/crops';
+import { findCrop, formatCropName, type CropGroup } from '@/src/domain/crops';
 import type { AreaUnit, Plot } from '@/src/domain/records';
 import { formatArea } from '@/src/features/entries/describeEntry';
 
@@ -59,7 +59,7 @@ export function searchPlots(
   language: Language,
 ): readonly Plot[] {
   if (query.trim() === '') return plots;
-  const namesById = new Map<string | null, string>(plots.map(({ id, name }) => [id, name]));
+  const namesById = new Map<Plot['parentId'], string>(plots.map(({ id, name }) => [id, name]));
   return plots.filter(({ name, parentId, crop, variety }) =>
     matchesQuery(
       joinDetails([name, namesById.get(parentId), formatCropName(crop, language), variety]),

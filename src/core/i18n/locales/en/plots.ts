@@ -98,7 +98,8 @@ export const plots = {
     blockedTitle: '“{{name}}” cannot be deleted',
     blockedMessage:
       'It has {{entries}} in the journal. Archive it to keep its history, or move the entries to another plot.',
-    blockedArchivedMessage: 'It has {{entries}} in the journal. Leave it in the archive, or move the entries to another plot.',
+    blockedArchivedMessage:
+      'It has {{entries}} in the journal. Leave it in the archive, or move the entries to another plot.',
     reassign: 'Move entries',
     targetTitle: 'Move the entries to',
     reassignTitle: 'Move {{entries}} to “{{target}}”?',

@@ -102,7 +102,8 @@ export const plots = {
     blockedTitle: 'Nie można usunąć „{{name}}”',
     blockedMessage:
       'W dzienniku: {{entries}}. Zarchiwizuj, aby zachować historię, albo przenieś wpisy na inne pole.',
-    blockedArchivedMessage: 'W dzienniku: {{entries}}. Zostaw w archiwum albo przenieś wpisy na inne pole.',
+    blockedArchivedMessage:
+      'W dzienniku: {{entries}}. Zostaw w archiwum albo przenieś wpisy na inne pole.',
     reassign: 'Przenieś wpisy',
     targetTitle: 'Dokąd przenieść wpisy?',
     reassignTitle: 'Przenieść {{entries}} do „{{target}}”?',
