@@ -7,6 +7,8 @@ from pathlib import Path
 from typing import Annotated
 
 import typer
+from psycopg.errors import UndefinedTable
+from sqlalchemy.exc import OperationalError, ProgrammingError
 
 from kroplik.core.database import run_job
 from kroplik.register.errors import DownloadError, RegisterImportError
@@ -82,8 +84,16 @@ def _exit_on_failure() -> Iterator[None]:
     try:
         yield
     except (RegisterImportError, DownloadError) as error:
-        typer.echo(f"Error: {error}", err=True)
-        raise typer.Exit(1) from error
+        raise SystemExit(f"Error: {error}") from None
+    except OperationalError as error:
+        cause = str(error.orig).partition("\n")[0]
+        raise SystemExit(f"Error: the database at DATABASE_URL is unavailable: {cause}") from None
+    except ProgrammingError as error:
+        if not isinstance(error.orig, UndefinedTable):
+            raise
+        raise SystemExit(
+            "Error: the database has no tables; run `python -m kroplik migrate`."
+        ) from None
 
 
 def _print_report(result: ImportResult, verbose: bool) -> None:

@@ -149,9 +149,8 @@ def _is_application_dose(match: re.Match[str], prefix: str, suffix: str) -> bool
     if _EXCLUDED_PREFIX.search(prefix):
         return False
     if match["percent"]:
-        return bool(_CONCENTRATION_PREFIX.search(prefix)) and not _PERCENT_RANGE_SUFFIX.match(
-            suffix
-        )
+        is_lower_bound = _PERCENT_RANGE_SUFFIX.match(suffix)
+        return not is_lower_bound and bool(_CONCENTRATION_PREFIX.search(prefix))
     return not (_CANOPY_SUFFIX.match(suffix) or _OTHER_BASIS_SUFFIX.match(suffix))
 
 
@@ -163,6 +162,8 @@ def _convert_to_limit(match: re.Match[str], suffix: str) -> DoseLimit | None:
     amount_unit = re.sub("^litr.*", "l", match["amount_unit"])
     basis_unit = re.sub("^(l)itr.*|^(t)on.*| ", r"\1\2", match["basis_unit"])
     basis_size = _parse_number(match["basis_size"] or "1")
+    if basis_size == 0:
+        return None
     if basis_unit in ("ha", "hektar", "h"):
         if basis_size != 1 or _WATER_SUFFIX.match(suffix):
             return None
@@ -176,7 +177,7 @@ def _convert_to_limit(match: re.Match[str], suffix: str) -> DoseLimit | None:
         return None
     small_unit, amount_factor = _SMALL_AMOUNTS[amount_unit]
     basis, target_size = _BASES[basis_unit]
-    converted_value = value * amount_factor * target_size / basis_size if basis_size else Decimal(0)
+    converted_value = value * amount_factor * target_size / basis_size
     return _build_limit(converted_value, f"{small_unit}/{basis}")
 
 

@@ -131,8 +131,9 @@ def _find_workbooks(directory: Path) -> tuple[Path, Path]:
 
 def _parse_edition_date(products_path: Path) -> date:
     match = PRODUCTS_FILE_PATTERN.match(build_key(products_path.stem))
+    date_text = match["date"] if match and match["date"] else ""
     try:
-        return date.fromisoformat(match["date"] or "" if match else "")
+        return date.fromisoformat(date_text)
     except ValueError as error:
         raise RegisterImportError(
             f"{products_path.name} has no edition date in its name: "
@@ -198,6 +199,7 @@ def _attach_uses(path: Path, products: dict[str, EditionProduct], report: Import
             row.get_line("threat"),
             dose,
             row.get_text("timing"),
+            # Only a tank mix needs the name; omitting it lets products share a cached use.
             name if "+" in dose else "",
         )
         if not use.crops:

@@ -15,7 +15,7 @@ from pydantic import HttpUrl
 from kroplik.register.errors import DownloadError
 from kroplik.register.ministry_files import PRODUCTS_FILE_PATTERN, USES_FILE_PATTERN
 from kroplik.register.text import build_key, clean_text
-from kroplik.settings import EnvironmentSettings
+from kroplik.settings import EnvironmentSettings, read_settings
 
 # "rodkow" is the ministry's spelling.
 PRODUCTS_PAGE_PATH = "/web/rolnictwo/rejestr-rodkow-ochrony-roslin"
@@ -161,7 +161,7 @@ class MinistrySite:
 
 def create_ministry_site() -> MinistrySite | None:
     """Return the site at MINISTRY_URL, or None when that variable is unset."""
-    ministry_url = MinistrySettings().ministry_url
+    ministry_url = read_settings(MinistrySettings).ministry_url
     return MinistrySite(str(ministry_url)) if ministry_url else None
 
 

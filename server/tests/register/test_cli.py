@@ -32,6 +32,13 @@ def test_import_resolves_a_relative_directory_against_init_cwd(run_command, tmp_
     assert run_command("import", tmp_path.name, INIT_CWD=str(tmp_path.parent)).exit_code == 0
 
 
+def test_import_names_an_unavailable_database(run_command, database_url, tmp_path):
+    result = run_command("import", write_edition(tmp_path), DATABASE_URL=f"{database_url}_missing")
+
+    assert result.exit_code == 1
+    assert "the database at DATABASE_URL is unavailable" in result.output
+
+
 def test_repeating_an_import_changes_nothing(import_rows, get_product):
     import_rows()
     expected = get_product("alfa")
