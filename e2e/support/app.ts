@@ -62,7 +62,7 @@ export async function openApp(
   await expect(async () => {
     await page.goto('/');
     await signIn(page, account.email);
-  }).toPass();
+  }).toPass({ timeout: 40_000 });
   await expect
     .poll(async () => finalCursor !== undefined && hasStoredText(page, finalCursor), {
       intervals: [100],

@@ -7,6 +7,7 @@ import { Button } from '../Button';
 import { goBack } from '../layout/navigation';
 import { Screen } from '../layout/Screen';
 import { Notice } from '../Notice';
+import { Text } from '../Text';
 import { DiscardChangesDialog } from './DiscardChangesDialog';
 import { InvalidSubmitCountContext } from './Field';
 import type { EditorFormStatus } from './useEditorForm';
@@ -16,6 +17,8 @@ interface EditorScreenProps {
   title: string;
   form: EditorFormStatus;
   submitLabel?: string;
+  /** Shown above the save button: prefilled values that may be scrolled out of view. */
+  summary?: string;
   actions?: ReactNode;
   /** Runs after a save, once leaving no longer asks. The default goes back. */
   onSaved?: () => void;
@@ -27,6 +30,7 @@ export function EditorScreen({
   title,
   form,
   submitLabel,
+  summary,
   actions,
   onSaved = goBack,
   children,
@@ -47,6 +51,11 @@ export function EditorScreen({
   const footer = (
     <>
       {form.saveErrorMessage && <Notice tone="danger" message={form.saveErrorMessage} />}
+      {summary ? (
+        <Text variant="secondary" align="center" numberOfLines={2}>
+          {summary}
+        </Text>
+      ) : null}
       <Button
         label={submitLabel ?? t('common.actions.save')}
         isLoading={form.isSaving || form.isSaved}
