@@ -104,7 +104,7 @@ export function EntryActions({ entry }: { entry: Entry }): ReactNode {
         isOpen={openDialog === 'cancel'}
         title={t('entries.detail.cancelTitle', { title })}
         message={t('entries.detail.cancelMessage')}
-        confirmLabel={t('entries.detail.cancel')}
+        confirmLabel={t('entries.detail.cancelConfirm')}
         cancelLabel={t('entries.detail.keepPlan')}
         onConfirm={cancelPlan}
         onClose={() => setOpenDialog(null)}

@@ -26,7 +26,7 @@ const WORK_TYPES = ['pruning', 'mowing', 'other'] as const;
 const sharedEntries = {
   ...entrySchema.entries,
   plotIds: requiredPlotIdsSchema,
-  hours: createOptionalDecimalSchema({ max: MAX_QUANTITY }),
+  hours: createOptionalDecimalSchema({ min: 0, max: MAX_QUANTITY }),
 };
 const fieldWorkSchema = v.variant('workType', [
   v.object({ ...sharedEntries, workType: v.picklist(['pruning', 'mowing']) }),

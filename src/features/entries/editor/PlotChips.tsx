@@ -8,6 +8,7 @@ import { Field } from '@/src/components/form/Field';
 import { Section } from '@/src/components/layout/Section';
 import type { Plot } from '@/src/domain/records';
 import { sortPlotsByRecentUse } from '@/src/domain/treatments/rememberedValues';
+import { NewPlotSheet } from '@/src/features/plots/NewPlotSheet';
 import { PlotPickerSheet } from '@/src/features/plots/PlotPickerSheet';
 import { usePlots } from '@/src/stores/records';
 
@@ -48,6 +49,7 @@ export function PlotChips({
   const plots = usePlots();
   const recentEntries = useRecentEntries();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [isAdding, setIsAdding] = useState(false);
   // The chips keep their order while they are toggled.
   const [initialIds] = useState(selectedIds);
 
@@ -87,7 +89,7 @@ export function PlotChips({
               isAction
               icon={Plus}
               label={t('entries.plots.add')}
-              onPress={() => setIsPickerOpen(true)}
+              onPress={() => setIsAdding(true)}
             />
           ) : (
             <Chip
@@ -111,6 +113,15 @@ export function PlotChips({
         onChange={onChange}
         onClose={() => setIsPickerOpen(false)}
       />
+      {isAdding && (
+        <NewPlotSheet
+          onCreated={(plotId) => {
+            setIsAdding(false);
+            togglePlot(plotId);
+          }}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
     </Section>
   );
 }

@@ -132,10 +132,7 @@ export function ProductLineCard({
       <ThreatPickerSheet
         isOpen={openSheet?.name === 'reason'}
         suggestedNames={offeredThreats}
-        onPick={({ name }) => {
-          onChange({ reason: name });
-          closeSheet();
-        }}
+        onPick={({ name }) => onChange({ reason: name })}
         onClose={closeSheet}
       />
       {openSheet?.name === 'labelValues' && product && (

@@ -67,7 +67,6 @@ export function ProductLinesSection({
   }
 
   function addProduct(product: MyProduct): void {
-    setIsPickerOpen(false);
     if (isInTank(product)) return;
     const lastUse = findLastProductUse(recentEntries, product, listTreatedCrops(checkContext));
     form.setValues({

@@ -41,10 +41,9 @@ function ThreatField({ form }: { form: EditorForm<TreatmentValues> }): ReactNode
         suggestedNames={[
           ...new Set(form.values.productLines.flatMap(({ reason }) => reason ?? [])),
         ]}
-        onPick={({ threatId, name }) => {
-          form.setValues((values) => changeThreat(values, threatId, name));
-          setIsOpen(false);
-        }}
+        onPick={({ threatId, name }) =>
+          form.setValues((values) => changeThreat(values, threatId, name))
+        }
         onClose={() => setIsOpen(false)}
       />
     </>
@@ -56,6 +55,8 @@ interface TreatmentDetailFieldsProps {
   crops: readonly string[];
   extent: TreatmentExtent;
   entryInstant: string;
+  /** Names the contractor when its record has been deleted. */
+  storedContractorName: string | null;
 }
 
 /** Everything under the products. The statutory fields are rendered for professionals only. */
@@ -64,6 +65,7 @@ export function TreatmentDetailFields({
   crops,
   extent,
   entryInstant,
+  storedContractorName,
 }: TreatmentDetailFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormatter();
@@ -124,6 +126,7 @@ export function TreatmentDetailFields({
         />
         <ContractorField
           value={contractorId}
+          fallbackName={storedContractorName}
           onChange={(id) => form.setValue('contractorId', id)}
         />
         <NotesField {...form.bindText('notes')} />

@@ -101,6 +101,7 @@ export function TreatmentEditor(props: EntryEditorProps): ReactNode {
         crops={crops}
         extent={extent}
         entryInstant={entryDate.date}
+        storedContractorName={original?.treatment?.contractorName ?? null}
       />
     </EntryEditorScreen>
   );

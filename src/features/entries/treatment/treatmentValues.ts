@@ -79,7 +79,7 @@ export const treatmentSchema = v.object({
   kind: v.picklist(TREATMENT_KINDS),
   threatId: v.nullable(v.string()),
   threatName: v.nullable(v.string()),
-  waterLHa: createOptionalDecimalSchema({ max: MAX_QUANTITY }),
+  waterLHa: createOptionalDecimalSchema({ min: 0, max: MAX_QUANTITY }),
   sprayer: createOptionalTextSchema(MAX_SHORT_TEXT_LENGTH),
   temperature: createOptionalDecimalSchema({ min: -60, max: 60 }),
   tempSource: v.nullable(v.picklist(['auto', 'manual'])),

@@ -141,6 +141,7 @@ export const entries = {
     cancelTitle: 'Cancel “{{title}}”?',
     cancelMessage:
       'It stays in the journal as cancelled. You cannot undo this, but you can duplicate it.',
+    cancelConfirm: 'Yes, cancel it',
     keepPlan: 'Keep the plan',
     cancelled: 'Plan cancelled',
     returnToPlanned: 'Move back to planned',

@@ -162,6 +162,7 @@ export const entries = {
     cancelTitle: 'Anulować „{{title}}”?',
     cancelMessage:
       'Wpis zostanie w dzienniku jako anulowany. Nie da się go przywrócić, ale można go powielić.',
+    cancelConfirm: 'Tak, anuluj',
     keepPlan: 'Zostaw plan',
     cancelled: 'Plan anulowany',
     returnToPlanned: 'Cofnij do zaplanowanych',
