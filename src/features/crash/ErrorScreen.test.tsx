@@ -33,7 +33,8 @@ test('a retry leaves the error screen when the error is gone', async () => {
   await renderApp({ url: '/subscription' });
   SubscriptionScreen.mockImplementation(() => null);
 
-  await act(async () => fireEvent.press(screen.getByText('Spróbuj ponownie')));
+  fireEvent.press(screen.getByText('Spróbuj ponownie'));
+  await act(() => jest.advanceTimersByTimeAsync(100));
 
   expect(screen.queryByText('Coś się zacięło')).toBeNull();
 });

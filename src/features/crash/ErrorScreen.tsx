@@ -8,12 +8,26 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '@/src/components/Button';
 import { EmptyState } from '@/src/components/states/EmptyState';
 import { createStyles } from '@/src/core/theme/theme';
+import { AppThemeProvider } from '@/src/features/shell/AppThemeProvider';
 import { useServices } from '@/src/services/Services';
 
-/** Replaces the root layout after a render error, so it uses none of that layout's providers. */
-export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
+function ErrorMessage({ onRetry }: { onRetry: () => unknown }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  return (
+    <SafeAreaView role="main" style={styles.screen}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <EmptyState illustration="sprayer" title={t('crash.title')} message={t('crash.message')}>
+          <Button label={t('crash.restart')} onPress={() => reloadAppAsync()} />
+          <Button variant="text" label={t('common.actions.retry')} onPress={onRetry} />
+        </EmptyState>
+      </ScrollView>
+    </SafeAreaView>
+  );
+}
+
+/** Replaces the root layout after a render error, so it provides the theme itself. */
+export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   const { crashReporter } = useServices();
 
   useEffect(() => {
@@ -21,14 +35,9 @@ export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   }, [crashReporter, error]);
 
   return (
-    <SafeAreaView role="main" style={styles.screen}>
-      <ScrollView contentContainerStyle={styles.content}>
-        <EmptyState illustration="sprayer" title={t('crash.title')} message={t('crash.message')}>
-          <Button label={t('crash.restart')} onPress={() => reloadAppAsync()} />
-          <Button variant="text" label={t('common.actions.retry')} onPress={retry} />
-        </EmptyState>
-      </ScrollView>
-    </SafeAreaView>
+    <AppThemeProvider>
+      <ErrorMessage onRetry={retry} />
+    </AppThemeProvider>
   );
 }
 

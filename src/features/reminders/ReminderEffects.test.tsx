@@ -11,6 +11,8 @@ import { saveReminderLead } from './reminderLead';
 import { useReminderPermission } from './reminderPermission';
 
 jest.mock('@/src/api/generated/sdk.gen');
+// Going online opens the live socket, and Node 20 has no WebSocket.
+globalThis.WebSocket = jest.fn(() => ({ close: jest.fn() }));
 
 const PLOT = buildPlot();
 const ENTRY = buildTreatment(

@@ -8,6 +8,8 @@ import { getRecords } from '@/src/stores/records';
 import { renderApp } from '@/test/renderApp';
 
 jest.mock('@/src/api/generated/sdk.gen');
+// Going online opens the live socket, and Node 20 has no WebSocket.
+globalThis.WebSocket = jest.fn(() => ({ close: jest.fn() }));
 
 const TRIAL = { status: 'trial', expiresAt: null, entriesUsed: 3 };
 const ACTIVE = { status: 'active', expiresAt: '2090-05-13T10:00:00.000Z', entriesUsed: 3 };

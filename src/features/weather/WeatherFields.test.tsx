@@ -40,8 +40,9 @@ async function renderFields({ deviceState = {}, entryInstant = NOW } = {}) {
   };
 }
 
-function pressFetch() {
-  return act(async () => fireEvent.press(screen.getByText('Pobierz temperaturę')));
+async function pressFetch() {
+  fireEvent.press(screen.getByText('Pobierz temperaturę'));
+  await act(async () => {});
 }
 
 beforeEach(() => {
