@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 const SERVER_DIRECTORY = path.resolve(__dirname, '../server');
+const DEV_DATABASE_URL = 'postgresql://kroplik:kroplik@localhost:5432/kroplik_dev';
 const INSTALL_COMMAND =
   'python3 -m venv server/.venv && server/.venv/bin/pip install --no-deps --retries 1 -r server/requirements.lock';
 
@@ -20,6 +21,7 @@ function findServerPython(): string {
 /** Starts the server's interpreter with `server/` as its working directory. */
 export function spawnServerPython(pythonArguments: string[]): ChildProcess {
   const environment = { ...process.env };
+  environment.DATABASE_URL ||= DEV_DATABASE_URL;
   if (environment.REGISTER_SOURCE_DIRECTORY) {
     environment.REGISTER_SOURCE_DIRECTORY = path.resolve(environment.REGISTER_SOURCE_DIRECTORY);
   }

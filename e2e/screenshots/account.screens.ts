@@ -60,7 +60,7 @@ captureScreen(
   'settings-lead-time',
   async ({ page, texts }) => {
     await openApp(page, getDemoAccount(), '/settings');
-    await page.getByRole('button', { name: texts.settings.leadTime.title }).click();
+    await page.getByRole('button', { name: texts.settings.leadTime }).click();
   },
   { isMain: true },
 );
@@ -72,7 +72,7 @@ captureScreen('settings-sign-out', async ({ page }) => {
 
 captureScreen('settings-profile-discard', async ({ page }) => {
   await openApp(page, getDemoAccount(), '/settings/profile');
-  await page.getByRole('radio', { name: 'Ary' }).click();
+  await page.getByRole('radio', { name: 'Ary', exact: true }).click();
   await page.getByRole('button', { name: 'Zamknij' }).click();
   await page.getByRole('dialog').waitFor();
 });

@@ -6,35 +6,30 @@ import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '@/src/components/Card';
 import { LANGUAGES } from '@/src/core/language';
+import {
+  formatLead,
+  LEAD_MINUTE_OPTIONS,
+  saveReminderLead,
+} from '@/src/features/reminders/reminderLead';
 import { useServices } from '@/src/services/Services';
 import { savePreferences, usePreferences } from '@/src/stores/preferences';
-import { saveProfile } from '@/src/stores/records';
 
 import { ChoiceRow } from './ChoiceRow';
-
-const LEAD_TIMES_MIN = [15, 30, 60, 120, 720, 1440];
-const MINUTES_PER_HOUR = 60;
 
 export function PreferenceRows({ reminderLeadMin }: { reminderLeadMin: number }): ReactNode {
   const { t } = useTranslation();
   const { keyValueStorage } = useServices();
   const { language, theme } = usePreferences();
 
-  function getLeadTimeLabel(minutes: number): string {
-    return minutes % MINUTES_PER_HOUR === 0
-      ? t('settings.leadTime.hours', { count: minutes / MINUTES_PER_HOUR })
-      : t('settings.leadTime.minutes', { minutes });
-  }
-
   return (
     <RowCard>
       <ChoiceRow
         icon={Bell}
-        title={t('settings.leadTime.title')}
-        values={LEAD_TIMES_MIN}
+        title={t('settings.leadTime')}
+        values={LEAD_MINUTE_OPTIONS}
         value={reminderLeadMin}
-        getLabel={getLeadTimeLabel}
-        onChange={(minutes) => saveProfile({ reminderLeadMin: minutes })}
+        getLabel={(minutes) => formatLead(minutes, t)}
+        onChange={saveReminderLead}
       />
       <ChoiceRow
         icon={Languages}

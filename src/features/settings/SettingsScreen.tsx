@@ -12,6 +12,7 @@ import { Section } from '@/src/components/layout/Section';
 import { ListRow } from '@/src/components/ListRow';
 import { ConfirmDialog } from '@/src/components/overlays/ConfirmDialog';
 import { joinDetails } from '@/src/core/text';
+import { ReminderPermissionNotice } from '@/src/features/reminders/ReminderPermissionNotice';
 import { useProfile } from '@/src/stores/records';
 import { signOut, useSession } from '@/src/stores/session';
 import { useUnsentCount } from '@/src/stores/syncStatus';
@@ -42,6 +43,7 @@ export function SettingsScreen(): ReactNode {
       </RowCard>
       <Section title={t('settings.app')}>
         <PreferenceRows reminderLeadMin={profile.reminderLeadMin} />
+        <ReminderPermissionNotice />
       </Section>
       <Section title={t('more.account')}>
         <RowCard>

@@ -3,12 +3,7 @@ export const settings = {
   profile: 'Profile',
   profileSaved: 'Profile saved',
   app: 'App',
-  leadTime: {
-    title: 'Reminders',
-    minutes: '{{minutes}} minutes before',
-    hours_one: '{{count}} hour before',
-    hours_other: '{{count}} hours before',
-  },
+  leadTime: 'Reminders',
   language: { title: 'Language', system: 'Same as the device', pl: 'Polski', en: 'English' },
   theme: { title: 'Appearance', system: 'Same as the device', light: 'Light', dark: 'Dark' },
   signOut: {

@@ -3,14 +3,7 @@ export const settings = {
   profile: 'Profil',
   profileSaved: 'Profil zapisany',
   app: 'Aplikacja',
-  leadTime: {
-    title: 'Przypomnienia',
-    minutes: '{{minutes}} minut wcześniej',
-    hours_one: '{{count}} godzinę wcześniej',
-    hours_few: '{{count}} godziny wcześniej',
-    hours_many: '{{count}} godzin wcześniej',
-    hours_other: '{{count}} godziny wcześniej',
-  },
+  leadTime: 'Przypomnienia',
   language: { title: 'Język', system: 'Jak w urządzeniu', pl: 'Polski', en: 'English' },
   theme: { title: 'Wygląd', system: 'Jak w urządzeniu', light: 'Jasny', dark: 'Ciemny' },
   signOut: {
