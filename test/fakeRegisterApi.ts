@@ -24,6 +24,11 @@ export function serveRegister(products: RegisterProduct[]) {
     return { items, totalCount: items.length, edition: EDITION };
   }
 
+  // An online app opens its live updates socket, which Jest's environment lacks.
+  globalThis.WebSocket = function () {
+    return { close: () => undefined };
+  } as unknown as typeof WebSocket;
+
   client.instance.defaults.adapter = async (config) => {
     const url = new URL(client.instance.getUri(config));
     if (!server.isReachable || !url.pathname.startsWith('/register')) {

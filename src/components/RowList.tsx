@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type RefreshControlProps } from 'react-native';
+import { Platform, StyleSheet, View, type RefreshControlProps } from 'react-native';
 
 import { SPACING } from '@/src/core/theme/tokens';
 
@@ -86,6 +86,8 @@ export function RowList<Row>({
       ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      // On the web any scroll counts as a drag, including the reset after each keystroke.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       refreshControl={refreshControl}
       contentContainerStyle={{
         paddingHorizontal: SPACING.lg,

@@ -1,14 +1,12 @@
 import { router, useIsFocused } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/src/components/Button';
-import { DiscardChangesDialog } from '@/src/components/form/DiscardChangesDialog';
+import { FormSheet } from '@/src/components/form/FormSheet';
 import { useEditorForm } from '@/src/components/form/useEditorForm';
 import { Column } from '@/src/components/layout/Section';
-import { Notice } from '@/src/components/Notice';
-import { Sheet } from '@/src/components/overlays/Sheet';
 import { Text } from '@/src/components/Text';
 import { useFormatter } from '@/src/core/formatter';
 import { joinDetails } from '@/src/core/text';
@@ -38,7 +36,6 @@ function OpenLabelValuesSheet({
   const { t } = useTranslation();
   const { language } = useFormatter();
   const isScreenFocused = useIsFocused();
-  const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
   const form = useEditorForm({
     initialValues: toLabelFormValues(crop, findLabelValues(product, crop)),
     schema: labelValuesSchema,
@@ -50,22 +47,14 @@ function OpenLabelValuesSheet({
     },
   });
 
+  // The sheet hides while the label covers its screen, and returns with the typed values.
+  if (!isScreenFocused) return null;
   return (
-    <Sheet
-      // The sheet hides while the label covers its screen, and returns with the typed values.
-      isOpen={isScreenFocused}
+    <FormSheet
       title={t('products.labelValues.title')}
-      footer={
-        <>
-          {form.saveErrorMessage && <Notice tone="danger" message={form.saveErrorMessage} />}
-          <Button
-            label={t('common.actions.save')}
-            isLoading={form.isSaving}
-            onPress={form.submit}
-          />
-        </>
-      }
-      onClose={form.isDirty ? () => setIsDiscardDialogOpen(true) : onClose}
+      submitLabel={t('common.actions.save')}
+      form={form}
+      onClose={onClose}
     >
       <Column gap="xs">
         <Text variant="bodyStrong">
@@ -85,12 +74,7 @@ function OpenLabelValuesSheet({
           onPress={() => router.push(`/register/${product.registerId}/label`)}
         />
       )}
-      <DiscardChangesDialog
-        isOpen={isDiscardDialogOpen}
-        onDiscard={onClose}
-        onClose={() => setIsDiscardDialogOpen(false)}
-      />
-    </Sheet>
+    </FormSheet>
   );
 }
 

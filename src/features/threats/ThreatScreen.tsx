@@ -64,6 +64,9 @@ export function ThreatScreen(): ReactNode {
             {t('threats.detail.otherNames', { names: otherNames.join(', ') })}
           </Text>
         )}
+        <Text variant="caption" color="textSecondary">
+          {t('threats.detail.descriptionNote')}
+        </Text>
       </Card>
       {group && !threat.host && (
         <Section title={t('threats.detail.group')}>
@@ -77,7 +80,6 @@ export function ThreatScreen(): ReactNode {
         </Disclosure>
       )}
       <ThreatProducts threat={threat} />
-      <Text variant="secondary">{t('threats.detail.descriptionNote')}</Text>
     </Screen>
   );
 }

@@ -11,8 +11,8 @@ export const VIEWER_MESSAGES = { ready: 'label-ready', failed: 'label-failed' } 
 const CONTENT_SECURITY_POLICY =
   "default-src 'none'; script-src 'unsafe-inline' 'wasm-unsafe-eval'; style-src 'unsafe-inline'; img-src data: blob:; font-src data:";
 
-/** About 200 dpi on A4, so that text stays sharp under a pinch zoom. */
-const CANVAS_WIDTH_PX = 1600;
+/** About 200 dpi on A4. Below it a page is drawn at twice the screen's resolution, for pinch zoom. */
+const MAX_CANVAS_WIDTH_PX = 1600;
 
 // Only pages near the viewport hold a bitmap: iOS limits the total memory of a page's canvases.
 const VIEWER_SCRIPT = `
@@ -22,7 +22,8 @@ function postStatus(message) {
 }
 
 async function drawPage(page, container) {
-  const viewport = page.getViewport({ scale: ${CANVAS_WIDTH_PX} / page.getViewport({ scale: 1 }).width });
+  const width = Math.min(container.clientWidth * devicePixelRatio * 2, ${MAX_CANVAS_WIDTH_PX}) || ${MAX_CANVAS_WIDTH_PX};
+  const viewport = page.getViewport({ scale: width / page.getViewport({ scale: 1 }).width });
   const canvas = document.createElement('canvas');
   canvas.width = viewport.width;
   canvas.height = viewport.height;

@@ -37,7 +37,7 @@ export function RegisterFacts({ product }: { product: RegisterProduct }): ReactN
           value={formatDay(product.saleByDate, 'numeric')}
         />
       )}
-      {product.useByDate && (
+      {product.useByDate && product.useByDate !== product.permitExpiry && (
         <ValueRow
           label={t('products.detail.useBy')}
           value={formatDay(product.useByDate, 'numeric')}

@@ -13,6 +13,7 @@ import type { RegisterProductSummary } from '@/src/domain/records';
 import { useMyProducts } from '@/src/stores/records';
 
 import { getTypeIcon } from '../productIcons';
+import { useMyCrops } from '../useMyCrops';
 import { PermitBadge } from './RegisterBadges';
 
 interface RegisterRowProps {
@@ -27,6 +28,11 @@ export function RegisterRow({ product, query = '', ...rowProps }: RegisterRowPro
   const { language } = useFormatter();
   const isMine = useMyProducts().some(({ registerId }) => registerId === product.registerId);
   const substanceNames = product.activeSubstances.map(({ name }) => name).join(', ');
+  const myCrops = useMyCrops();
+  const matchingCrops = new Set([
+    ...product.matchingCrops.filter((crop) => myCrops.includes(crop)),
+    ...product.matchingCrops,
+  ]);
   return (
     <ListRow
       {...rowProps}
@@ -38,7 +44,7 @@ export function RegisterRow({ product, query = '', ...rowProps }: RegisterRowPro
     >
       {product.matchingCrops.length > 0 && (
         <Text variant="secondaryMedium" color="primary" numberOfLines={2}>
-          {product.matchingCrops.map((crop) => formatCropName(crop, language)).join(', ')}
+          {[...matchingCrops].map((crop) => formatCropName(crop, language)).join(', ')}
         </Text>
       )}
       <BadgeRow>

@@ -71,6 +71,11 @@ export function UseDetails({ use, hasRegisterText, children }: UseDetailsProps):
           value={`BBCH ${use.bbchRange.replaceAll('-', '–')}`}
         />
       )}
+      {!use.bbchRange && use.timing && !isTextShown && (
+        <Text variant="secondary" numberOfLines={3}>
+          {use.timing}
+        </Text>
+      )}
       {children}
       {hasRegisterText && Boolean(use.dose || use.timing) && (
         <Touchable

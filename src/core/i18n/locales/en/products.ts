@@ -18,7 +18,7 @@ export const products = {
   },
   permit: {
     valid: 'Permit until {{date}}',
-    useUp: 'Use up stock by {{date}}',
+    useUp: 'Use up by {{date}}',
     expired: 'Permit expired {{date}}',
     withdrawn: 'Withdrawn from the register',
     unknown: 'Permit expiry unknown',

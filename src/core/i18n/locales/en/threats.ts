@@ -7,8 +7,8 @@ export const threats = {
   noResultsMessage: 'Check the spelling, or type just the start of the name.',
   clearSearch: 'Show all',
   detail: {
-    otherNames: 'In the register: {{names}}.',
-    descriptionNote: 'The description is a rough guide, written by a language model.',
+    otherNames: 'Polish names: {{names}}.',
+    descriptionNote: 'A rough guide, written by a language model.',
     group: 'See also the whole group',
     groupHint: 'The register often names only the group.',
     members: 'In this group ({{memberCount}})',

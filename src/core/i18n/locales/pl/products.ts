@@ -18,7 +18,7 @@ export const products = {
   },
   permit: {
     valid: 'Zezwolenie do {{date}}',
-    useUp: 'Zapasy można zużyć do {{date}}',
+    useUp: 'Można zużyć do {{date}}',
     expired: 'Zezwolenie wygasło {{date}}',
     withdrawn: 'Wycofany z rejestru',
     unknown: 'Termin zezwolenia nieznany',

@@ -7,8 +7,8 @@ export const threats = {
   noResultsMessage: 'Sprawdź pisownię albo wpisz tylko początek nazwy.',
   clearSearch: 'Pokaż wszystkie',
   detail: {
-    otherNames: 'Inne nazwy w rejestrze: {{names}}.',
-    descriptionNote: 'Opis agrofaga jest orientacyjny, napisany przez model językowy.',
+    otherNames: 'Inne nazwy: {{names}}.',
+    descriptionNote: 'Opis orientacyjny, napisany przez model językowy.',
     group: 'Zobacz też całą grupę',
     groupHint: 'Rejestr często podaje tylko nazwę grupy.',
     members: 'W tej grupie ({{memberCount}})',
