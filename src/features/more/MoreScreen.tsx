@@ -6,7 +6,7 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import Receipt from 'lucide-react-native/icons/receipt';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
@@ -51,7 +51,7 @@ export function MoreScreen(): ReactNode {
       <Section title={farmName ?? t('more.farm')}>
         <RowCard>
           <LinkRow name="export" href="/export" icon={ClipboardCheck} />
-          <LinkRow name="purchases" href="/purchases" icon={Receipt} />
+          <LinkRow name="purchases" href="/purchases" icon={ReceiptText} />
           <LinkRow name="analytics" href="/analytics" icon={ChartColumn} />
           <LinkRow name="contractors" href="/contractors" icon={Users} />
         </RowCard>
@@ -64,8 +64,6 @@ export function MoreScreen(): ReactNode {
       </Section>
       <Section title={t('more.account')}>
         <RowCard>
-          <LinkRow name="notSent" href="/not-sent" icon={CloudUpload} />
-          <LinkRow name="deletedEntries" href="/deleted-entries" icon={ArchiveRestore} />
           <ListRow
             icon={BadgeCheck}
             tone={status === 'active' ? 'primary' : 'warning'}
@@ -83,6 +81,12 @@ export function MoreScreen(): ReactNode {
             subtitle={email}
             onPress={() => router.push('/settings')}
           />
+        </RowCard>
+      </Section>
+      <Section title={t('more.data')}>
+        <RowCard>
+          <LinkRow name="notSent" href="/not-sent" icon={CloudUpload} />
+          <LinkRow name="deletedEntries" href="/deleted-entries" icon={ArchiveRestore} />
         </RowCard>
       </Section>
     </Screen>

@@ -16,7 +16,7 @@ test('saves the reminder lead time in the profile', async () => {
   await renderApp({ url: '/settings' });
 
   await pressControl('button', /Przypomnienia/);
-  await pressControl('radio', '2 godziny wcześniej');
+  await pressControl('radio', '2 godz. wcześniej');
 
   expect(getRecords().profile.reminderLeadMin).toBe(120);
 });

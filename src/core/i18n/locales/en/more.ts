@@ -2,6 +2,7 @@ export const more = {
   farm: 'Farm',
   tools: 'Tools',
   account: 'Account',
+  data: 'Data',
   links: {
     export: { title: 'Export', subtitle: 'Excel, CSV or PDF' },
     purchases: { title: 'Purchases', subtitle: 'Products, fertilisers and invoices' },

@@ -2,6 +2,7 @@ export const more = {
   farm: 'Gospodarstwo',
   tools: 'Narzędzia',
   account: 'Konto',
+  data: 'Dane',
   links: {
     export: { title: 'Eksport', subtitle: 'Excel, CSV lub PDF' },
     purchases: { title: 'Zakupy', subtitle: 'Środki, nawozy i faktury' },
