@@ -32,9 +32,11 @@ def create_database_if_missing(database_url: str) -> None:
             connection.execute(statement.format(sql.Identifier(name)))
 
 
-def prepare_database(database_url: str) -> None:
+def prepare_database(database_url: str, *, drop_existing: bool = False) -> None:
     """Create and migrate the database, or exit with one line that names the fix."""
     try:
+        if drop_existing:
+            drop_database(database_url)
         create_database_if_missing(database_url)
     except (psycopg.OperationalError, psycopg.errors.InsufficientPrivilege) as error:
         cause = str(error).splitlines()[0].rpartition("failed: ")[2]

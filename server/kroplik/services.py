@@ -28,5 +28,5 @@ def create_services(settings: Settings) -> Services:
         mailer=SmtpMailer(read_settings(SmtpSettings)),
         weather=OpenMeteoProvider(str(weather_url)) if weather_url else None,
         label_source=create_ministry_site(),
-        store_verifiers=create_store_verifiers(BillingSettings()),
+        store_verifiers=create_store_verifiers(read_settings(BillingSettings)),
     )

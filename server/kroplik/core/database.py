@@ -17,6 +17,11 @@ from kroplik.settings import DatabaseSettings, read_settings
 
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 8
+CONNECT_ARGUMENTS = {
+    "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+    # JIT compilation of a sync page takes longer than its execution.
+    "options": "-c timezone=UTC -c jit=off",
+}
 
 ResultT = TypeVar("ResultT")
 
@@ -61,11 +66,7 @@ class Database:
             pool_pre_ping=True,
             # Statement parameters hold entry contents, which must not reach the logs.
             hide_parameters=True,
-            connect_args={
-                "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-                # JIT compilation of a sync page takes longer than its execution.
-                "options": "-c timezone=UTC -c jit=off",
-            },
+            connect_args=CONNECT_ARGUMENTS,
         )
         self.autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
         self.snapshot_engine = self.engine.execution_options(isolation_level="REPEATABLE READ")
