@@ -23,7 +23,7 @@ export type HarvestCheck =
   | { status: 'warning'; earliestDay: Day; isLowerBound: boolean };
 
 interface DatedTreatment extends Pick<Entry, 'date' | 'utcOffsetMinutes'> {
-  treatment: Pick<TreatmentDetail, 'kind' | 'treatedPlots' | 'productLines'> | null;
+  treatment?: Pick<TreatmentDetail, 'kind' | 'treatedPlots' | 'productLines'> | null;
 }
 
 function mergeHarvestDates(dates: readonly (HarvestDate | null | undefined)[]): HarvestDate | null {

@@ -85,7 +85,7 @@ export function useLineChecks(line: CheckedLine, context: CheckContext): LineChe
             dose: { ...line, dose: line.dose },
             waterLHa,
             crops,
-            reason: line.reason,
+            reason: line.reason ?? null,
           })
         : null,
     applications: checkApplications(

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { RowCard } from '@/src/components/Card';
 import { Section } from '@/src/components/layout/Section';
 import { ValueRow } from '@/src/components/ValueRow';
-import { getWallClock } from '@/src/core/dates';
 import { useFormatter } from '@/src/core/formatter';
 import { joinDetails } from '@/src/core/text';
 import { describeBbchStage } from '@/src/domain/bbch/scales';
@@ -12,6 +11,7 @@ import { listTreatedCrops } from '@/src/domain/checks/harvestDates';
 import { formatCropName } from '@/src/domain/crops';
 import { getTreatmentExtent } from '@/src/domain/doses';
 import type { Entry, TreatmentDetail } from '@/src/domain/records';
+import { getReminderWallClock } from '@/src/domain/reminders';
 import { findThreatById, getThreatName } from '@/src/domain/threats';
 import { useRecord } from '@/src/stores/records';
 
@@ -82,7 +82,7 @@ export function EntryFacts({ entry }: { entry: Entry }): ReactNode {
     ];
   }
 
-  const reminder = reminderAt ? getWallClock(reminderAt, entry.utcOffsetMinutes) : null;
+  const reminder = reminderAt ? getReminderWallClock(reminderAt, entry) : null;
   const allFacts: Fact[] = [
     ['reminder', reminder && `${formatFriendlyDay(reminder.day)}, ${reminder.time}`],
     ...(treatment ? listTreatmentFacts(treatment) : []),

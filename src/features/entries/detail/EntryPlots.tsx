@@ -28,7 +28,7 @@ export function EntryPlots({ entry, hasLinks }: { entry: Entry; hasLinks: boolea
     treatment?.treatedPlots ??
     plots.filter(({ id }) => plotIds.includes(id)).map(createPlotSnapshot);
   if (rows.length === 0) return null;
-  const hasStatutoryFields = isProfessional && treatment !== null;
+  const hasStatutoryFields = isProfessional && entry.type === 'treatment';
   const totalArea =
     treatment &&
     rows.length > 1 &&

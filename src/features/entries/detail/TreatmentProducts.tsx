@@ -31,7 +31,7 @@ function SavedLineChecks({
   return (
     <>
       <LineCheckNotices checks={checks} />
-      {line.phiDays === null && (
+      {typeof line.phiDays !== 'number' && (
         <MissingIntervalNotice checks={checks} crops={listTreatedCrops(context)} />
       )}
       <LineCheckSummary checks={checks} />
@@ -53,7 +53,7 @@ export function TreatmentProducts({
   const { t } = useTranslation();
   const { formatQuantity, language } = useFormatter();
   const products = useMyProducts();
-  const { productLines, treatedPlots, waterLHa } = treatment;
+  const { productLines, treatedPlots, waterLHa = null } = treatment;
   const extent = getTreatmentExtent(treatment);
   const checkContext = {
     entryId: entry.id,
@@ -70,7 +70,7 @@ export function TreatmentProducts({
         const details = joinDetails([
           line.permitNo,
           line.reason && formatReason(line.reason, language),
-          line.phiDays !== null && t('entries.detail.interval', { count: line.phiDays }),
+          typeof line.phiDays === 'number' && t('entries.detail.interval', { count: line.phiDays }),
         ]);
         return (
           <Card key={line.id}>

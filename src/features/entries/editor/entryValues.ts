@@ -45,7 +45,7 @@ export const entrySchema = v.object({
 export type EntryOutput = v.InferOutput<typeof entrySchema>;
 
 export function getEntryValues(draft: Draft<Entry>): EntryValues {
-  const { status, reminderAt, plotIds, contractorId, notes } = draft;
+  const { status, reminderAt = null, plotIds, contractorId = null, notes } = draft;
   return {
     status,
     ...getEntryWallClock(draft),

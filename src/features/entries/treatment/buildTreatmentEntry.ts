@@ -39,7 +39,7 @@ interface PlotSelection {
 /** Returns the stored detail while it is a record of done work, whose snapshots an edit must keep. */
 function getKeptTreatment(original: Entry | null, status: EntryStatus): TreatmentDetail | null {
   return original && original.status !== 'planned' && status !== 'planned'
-    ? original.treatment
+    ? (original.treatment ?? null)
     : null;
 }
 

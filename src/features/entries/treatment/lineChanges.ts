@@ -27,7 +27,7 @@ export function addLine(
     id: createId(),
     productRef: product.id,
     productName: product.name,
-    permitNo: product.permitNo,
+    permitNo: product.permitNo ?? null,
     phiDays: null,
     dose: formatInput(lastUse?.line.dose),
     doseUnit: lastUse?.line.doseUnit ?? getDefaultDoseUnit(product),

@@ -35,13 +35,15 @@ export const TREATMENT_KINDS = ['protection', 'fertilising'] as const;
 export const USE_TYPES = ['surface', 'closedSpace', 'seed'] as const;
 
 /** `dose` holds the typed text. */
-export type LineValues = ProductLine;
+export type LineValues = Required<ProductLine>;
 
 export interface TreatmentValues
   extends
     EntryValues,
-    Pick<TreatmentDetail, 'kind' | 'threatId' | 'useType' | 'bbchStage' | 'treatedQuantityUnit'>,
-    Pick<Entry, 'tempSource'> {
+    Required<
+      Pick<TreatmentDetail, 'kind' | 'threatId' | 'useType' | 'bbchStage' | 'treatedQuantityUnit'>
+    >,
+    Required<Pick<Entry, 'tempSource'>> {
   /** Per plot id, in the profile's area unit. Blank or absent means the whole plot. */
   treatedAreas: Record<string, string>;
   productLines: LineValues[];
@@ -105,7 +107,13 @@ export function getTreatmentValues(
   { formatInput }: Formatter,
 ): TreatmentValues {
   const treatment = draft.treatment ?? createBlankTreatment();
-  const { kind, threatId, useType, bbchStage, treatedQuantityUnit } = treatment;
+  const {
+    kind,
+    threatId = null,
+    useType = null,
+    bbchStage = null,
+    treatedQuantityUnit = null,
+  } = treatment;
   const partlyTreatedPlots = mergeTreatedPlots(treatment.treatedPlots).filter(
     ({ plotId, areaHa }) =>
       draft.plotIds.includes(plotId) && plots.find(({ id }) => id === plotId)?.areaHa !== areaHa,
@@ -123,12 +131,18 @@ export function getTreatmentValues(
         formatInput(convertFromHectares(areaHa, areaUnit)),
       ]),
     ),
-    productLines: treatment.productLines.map((line) => ({ ...line, dose: formatInput(line.dose) })),
+    productLines: treatment.productLines.map((line) => ({
+      permitNo: null,
+      phiDays: null,
+      reason: null,
+      ...line,
+      dose: formatInput(line.dose),
+    })),
     threatName: findThreatById(threatId)?.name ?? null,
     waterLHa: formatInput(treatment.waterLHa),
     sprayer: treatment.sprayer ?? '',
     temperature: formatInput(draft.temperatureC),
-    tempSource: draft.tempSource,
+    tempSource: draft.tempSource ?? null,
     wind: formatInput(treatment.windMs),
     treatedQuantity: formatInput(treatment.treatedQuantity),
   };
