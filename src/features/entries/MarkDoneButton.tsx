@@ -73,7 +73,7 @@ export function MarkDoneButton({ entry, variant = 'soft' }: MarkDoneButtonProps)
             <Button
               variant="soft"
               label={t('entries.markDone.asPlanned', {
-                day: formatDay(plannedAt.day, 'dayMonth'),
+                day: formatDay(plannedAt.day, 'short'),
                 time: plannedAt.time,
               })}
               onPress={() => markDone()}

@@ -64,7 +64,7 @@ test('marks an overdue plan done on its planned day', async () => {
   await openDetail(overduePlan);
 
   await pressControl('Oznacz jako wykonany');
-  await pressControl('Zgodnie z planem: 14 maja, 08:00');
+  await pressControl('Jak w planie: 14 maj, 08:00');
 
   expect(getRecords().entries).toMatchObject([
     { status: 'done', date: '2026-05-14T06:00:00.000Z', reminderAt: null },

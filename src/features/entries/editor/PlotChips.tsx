@@ -2,10 +2,12 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipRow } from '@/src/components/Chip';
 import { Field } from '@/src/components/form/Field';
-import { Section } from '@/src/components/layout/Section';
+import { Column, SectionLabel } from '@/src/components/layout/Section';
+import { SPACING } from '@/src/core/theme/tokens';
 import type { Plot } from '@/src/domain/records';
 import { sortPlotsByRecentUse } from '@/src/domain/treatments/rememberedValues';
 import { NewPlotSheet } from '@/src/features/plots/NewPlotSheet';
@@ -20,7 +22,8 @@ interface PlotChipsProps {
   isMultiple: boolean;
   error?: string;
   onChange: (plotIds: string[]) => void;
-  extraChip?: ReactNode;
+  /** A text button at the right of the title. */
+  action?: ReactNode;
   /** Shown under the chips. */
   children?: ReactNode;
 }
@@ -42,7 +45,7 @@ export function PlotChips({
   isMultiple,
   error,
   onChange,
-  extraChip,
+  action,
   children,
 }: PlotChipsProps): ReactNode {
   const { t } = useTranslation();
@@ -67,7 +70,11 @@ export function PlotChips({
   }
 
   return (
-    <Section title={title}>
+    <Column gap="sm">
+      <View style={styles.header}>
+        <SectionLabel title={title} />
+        {action ? <View style={styles.action}>{action}</View> : null}
+      </View>
       <Field label={title} isLabelHidden error={error}>
         <ChipRow>
           {chipIds.slice(0, MAX_CHIP_COUNT).map((plotId) => {
@@ -102,7 +109,6 @@ export function PlotChips({
               onPress={() => setIsPickerOpen(true)}
             />
           )}
-          {extraChip}
         </ChipRow>
       </Field>
       {children}
@@ -122,6 +128,18 @@ export function PlotChips({
           onClose={() => setIsAdding(false)}
         />
       )}
-    </Section>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  header: {
+    marginTop: SPACING.xs,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  // The touch target overlaps the gaps around the title, so that the button does not move the chips.
+  action: { marginTop: -SPACING.lg - 6, marginBottom: -SPACING.sm },
+});

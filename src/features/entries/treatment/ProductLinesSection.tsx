@@ -27,6 +27,8 @@ import type { TreatmentValues } from './treatmentValues';
 interface ProductLinesSectionProps {
   form: EditorForm<TreatmentValues>;
   draft: Draft<Entry>;
+  /** Per line, the pre-harvest interval that a save would store. */
+  intervals: readonly (number | null)[];
   extent: TreatmentExtent;
   checkContext: CheckContext;
 }
@@ -36,6 +38,7 @@ const SUGGESTED_PRODUCT_COUNT = 6;
 export function ProductLinesSection({
   form,
   draft,
+  intervals,
   extent,
   checkContext,
 }: ProductLinesSectionProps): ReactNode {
@@ -80,7 +83,11 @@ export function ProductLinesSection({
       {productLines.map((line, index) => (
         <ProductLineCard
           key={line.id}
-          line={{ ...line, reason: line.reason ?? (kind === 'protection' ? threatName : null) }}
+          line={{
+            ...line,
+            phiDays: intervals[index] ?? null,
+            reason: line.reason ?? (kind === 'protection' ? threatName : null),
+          }}
           doseBinding={form.bindText(`productLines.${index}.dose`)}
           extent={extent}
           checkContext={checkContext}
@@ -93,7 +100,8 @@ export function ProductLinesSection({
         isLabelHidden
         error={form.getError('productLines')}
       >
-        <ChipRow isScrollable>
+        {/* The key scrolls the row back to its first chip after each added product. */}
+        <ChipRow key={productLines.length} isScrollable>
           <Chip
             isAction
             icon={Plus}

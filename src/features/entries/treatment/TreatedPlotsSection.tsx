@@ -1,15 +1,16 @@
-import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Chip } from '@/src/components/Chip';
 import { FieldRow } from '@/src/components/form/FieldRow';
 import { DecimalField } from '@/src/components/form/TextField';
 import type { EditorForm } from '@/src/components/form/useEditorForm';
 import { Text } from '@/src/components/Text';
+import { Touchable } from '@/src/components/Touchable';
 import { Decimal, sumDecimals } from '@/src/core/decimal';
 import { useFormatter } from '@/src/core/formatter';
 import { joinDetails } from '@/src/core/text';
+import { SIZES, SPACING } from '@/src/core/theme/tokens';
 import { convertFromHectares } from '@/src/domain/ground';
 import type { TreatedPlot } from '@/src/domain/records';
 import { mergeTreatedPlots } from '@/src/domain/treatments/snapshots';
@@ -81,15 +82,14 @@ export function TreatedPlotsSection({ form, treatedPlots }: TreatedPlotsSectionP
       selectedIds={plotIds}
       error={form.getError('plotIds')}
       onChange={changePlots}
-      extraChip={
+      action={
         hasPlots &&
         !areAreasShown && (
-          <Chip
-            isAction
-            icon={SquareDashed}
-            label={t('entries.plots.editAreas')}
-            onPress={() => setAreAreasShown(true)}
-          />
+          <Touchable onPress={() => setAreAreasShown(true)} style={styles.action}>
+            <Text variant="label" color="primary">
+              {t('entries.plots.editAreas')}
+            </Text>
+          </Touchable>
         )
       }
     >
@@ -106,3 +106,11 @@ export function TreatedPlotsSection({ form, treatedPlots }: TreatedPlotsSectionP
     </PlotChips>
   );
 }
+
+const styles = StyleSheet.create({
+  action: {
+    minHeight: SIZES.touchTarget,
+    paddingBottom: SPACING.sm - 1,
+    justifyContent: 'flex-end',
+  },
+});

@@ -13,13 +13,20 @@ const DOSE_LABEL = 'Dawka: Score 250 EC';
 const plot = buildPlot();
 const product = buildMyProduct({ registerId: 'score-250-ec' });
 
-async function openEditor({ records, registerProduct = buildRegisterProduct(), ...options } = {}) {
+async function openEditor({
+  url = NEW_TREATMENT_URL,
+  records,
+  registerProduct = buildRegisterProduct(),
+  ...options
+} = {}) {
   const app = await renderApp({
-    url: NEW_TREATMENT_URL,
+    url: '/more',
     records: { plots: [plot], products: [product], ...records },
     ...options,
   });
   await writeProduct(getAccountCache(), registerProduct);
+  act(() => router.push(url));
+  await runPendingWork();
   return app;
 }
 
@@ -133,11 +140,15 @@ test('totals 40 quarters of 0.25 ha with 5 products', async () => {
 
 test('totals a closed space by its volume', async () => {
   const productLines = [buildProductLine({ dose: '5', doseUnit: 'ml/m3' })];
-  const entry = buildTreatment([plot], { useType: 'closedSpace', productLines });
+  const entry = buildTreatment([plot], {
+    useType: 'closedSpace',
+    treatedQuantityUnit: 'm3',
+    productLines,
+  });
   await openEditor({
     url: `/entries/${entry.id}/edit`,
     records: {
-      entries: [{ ...entry, treatment: { ...entry.treatment, treatedQuantityUnit: 'm3' } }],
+      entries: [entry],
     },
   });
 

@@ -62,13 +62,14 @@ export function TreatmentEditor(props: EntryEditorProps): ReactNode {
     treatedQuantity: parsePositiveInput(values.treatedQuantity),
     treatedQuantityUnit,
   });
+  const productLines = buildProductLines(values, crops, context);
   const harvestDate = getTreatmentHarvestDate(
     {
       ...entryDate,
       treatment: {
         kind: values.kind,
         treatedPlots,
-        productLines: buildProductLines(values, crops, context),
+        productLines,
       },
     },
     products,
@@ -86,6 +87,7 @@ export function TreatmentEditor(props: EntryEditorProps): ReactNode {
       <ProductLinesSection
         form={form}
         draft={draft}
+        intervals={productLines.map(({ phiDays }) => phiDays ?? null)}
         extent={extent}
         checkContext={{
           entryId: draft.id,

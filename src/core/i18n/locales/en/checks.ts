@@ -1,5 +1,5 @@
 export const checks = {
-  edition: 'MRiRW register as of {{day}}. The label is binding.',
+  edition: 'MRiRW register of {{day}}. The label prevails.',
   permit: {
     gracePeriod:
       'The permit expired on {{permitExpiry}}, but stock may be used up until {{useByDate}}.',
@@ -25,10 +25,10 @@ export const checks = {
     title: 'Too many applications this season.',
     message:
       '{{plotName}}: this is application {{applicationCount}}, and the limit is {{maxApplications}}.',
-    withinLimit: 'application {{applicationCount}} of {{maxApplications}} this season',
+    withinLimit: 'application {{applicationCount}} of {{maxApplications}}',
   },
-  passed: 'Fine: {{subjects}}.',
-  unknown: 'Unknown: {{subjects}}.',
+  passed: 'Passed: {{subjects}}',
+  unknown: 'Not checked: {{subjects}}',
   subjects: { permit: 'permit', crop: 'crop', dose: 'dose', applications: 'application limit' },
   notInRegister: 'Not from the register: its permit, crop and dose are not checked.',
   registerUnavailable:

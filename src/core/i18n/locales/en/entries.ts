@@ -85,7 +85,7 @@ export const entries = {
     water: 'e.g. 500',
     threat: 'Choose or type a reason',
     sprayer: 'e.g. 1000 l orchard sprayer',
-    notes: 'e.g. dew until 7:00, no rain',
+    notes: 'e.g. after overnight rain',
     noteText: 'e.g. first aphid colonies on Gala',
     otherLabel: 'e.g. thinning fruitlets',
     hours: 'e.g. 3.5',
@@ -94,7 +94,7 @@ export const entries = {
   },
   plots: {
     add: 'Add plot',
-    showAll: 'All…',
+    showAll: 'More…',
     showRemaining: 'All (+{{remainingCount}})…',
     editAreas: 'Only part of a plot',
     treatedArea: 'Area: {{name}}',

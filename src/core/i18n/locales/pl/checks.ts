@@ -1,5 +1,5 @@
 export const checks = {
-  edition: 'Rejestr MRiRW, stan na {{day}}. Wiążąca jest etykieta.',
+  edition: 'Rejestr MRiRW z {{day}}. Decyduje etykieta.',
   permit: {
     gracePeriod: 'Zezwolenie wygasło {{permitExpiry}}, ale zapasy można zużyć do {{useByDate}}.',
     expiredTitle: 'Tego środka nie wolno już stosować.',
@@ -24,10 +24,10 @@ export const checks = {
     title: 'Za dużo zabiegów w sezonie.',
     message:
       '{{plotName}}: to {{applicationCount}}. zabieg tym środkiem, a limit wynosi {{maxApplications}}.',
-    withinLimit: 'zabieg {{applicationCount}} z {{maxApplications}} w sezonie',
+    withinLimit: 'zabieg {{applicationCount}} z {{maxApplications}}',
   },
-  passed: 'W porządku: {{subjects}}.',
-  unknown: 'Brak danych: {{subjects}}.',
+  passed: 'Zgodne: {{subjects}}',
+  unknown: 'Nie sprawdzono: {{subjects}}',
   subjects: { permit: 'zezwolenie', crop: 'uprawa', dose: 'dawka', applications: 'limit zabiegów' },
   notInRegister: 'Środek spoza rejestru: zezwolenie, uprawa i dawka nie są sprawdzane.',
   registerUnavailable:
