@@ -27,7 +27,7 @@ export default defineConfig({
   ],
   webServer: [
     {
-      command: 'npm run --silent dev:server',
+      command: 'npm run --silent dev:server -- --reset',
       url: `${API_URL}/health`,
       env: { API_PORT, DATABASE_URL },
       timeout: 300_000,

@@ -2,6 +2,7 @@
 
 import logging
 from functools import partial
+from typing import Annotated
 
 import typer
 import uvicorn
@@ -31,10 +32,13 @@ def print_instructions(port: int) -> None:
     typer.echo("No email is sent: each sign-in code is printed here.")
 
 
-def run_dev_server() -> None:
+def run_dev_server(
+    reset: Annotated[bool, typer.Option("--reset", help="Drop the database first.")] = False,
+) -> None:
+    """Migrate and seed the database at DATABASE_URL, then serve the API on API_PORT."""
     logging.basicConfig(level=logging.WARNING)
     settings = read_dev_settings()
-    prepare_database(settings.database_url)
+    prepare_database(settings.database_url, drop_existing=reset)
     run_job(partial(seed_database, settings=settings), settings)
     print_instructions(settings.api_port)
     # All interfaces, so that a phone on the same network can connect.
@@ -48,4 +52,4 @@ def run_dev_server() -> None:
 
 
 if __name__ == "__main__":
-    run_dev_server()
+    typer.run(run_dev_server)
