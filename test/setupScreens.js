@@ -1,5 +1,9 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { AxiosError } from 'axios';
+
+import { client } from '@/src/api/generated/client.gen';
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -22,3 +26,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
 }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'pl' }] }));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+
+// No request leaves a test: each fails as a network error unless the test sets another adapter.
+client.instance.defaults.adapter = async (config) => {
+  throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+};

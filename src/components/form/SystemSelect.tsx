@@ -100,5 +100,5 @@ export const SystemSelect = Platform.OS === 'ios' ? WheelSelect : DropdownSelect
 const useStyles = createStyles(() => ({
   focusRing: { borderRadius: RADIUS.control },
   // Android's screen reader skips a view whose opacity is exactly 0.
-  picker: { opacity: 0.01 },
+  picker: { opacity: Platform.OS === 'android' ? 0.01 : 0 },
 }));
