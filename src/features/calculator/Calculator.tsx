@@ -18,7 +18,7 @@ import { SPRAY_DOSE_UNITS } from '@/src/domain/calculator';
 import { inferMeasure } from '@/src/domain/doses';
 import { sumPlotAreas } from '@/src/domain/ground';
 import type { MyProduct } from '@/src/domain/records';
-import { findLastProductLine, listRecentEntries } from '@/src/domain/treatments/rememberedValues';
+import { findLastProductUse, listRecentEntries } from '@/src/domain/treatments/rememberedValues';
 import { openTreatmentDraft } from '@/src/features/entries/openTreatmentDraft';
 import { PlotPickerSheet } from '@/src/features/plots/PlotPickerSheet';
 import { ProductPickerSheet } from '@/src/features/products/ProductPickerSheet';
@@ -61,7 +61,7 @@ function assignProduct(
   const namedLine = { ...line, product: { id, name, permitNo } };
   if (line.dose) return namedLine;
   const recentEntries = listRecentEntries(getRecords().entries, getToday());
-  const lastLine = findLastProductLine(recentEntries, product, []);
+  const lastLine = findLastProductUse(recentEntries, product, [])?.line;
   if (lastLine && SPRAY_DOSE_UNITS.includes(lastLine.doseUnit)) {
     return {
       ...namedLine,
