@@ -21,7 +21,15 @@ from kroplik.records import schemas
 def build_record_indexes(table_name: str) -> tuple[Index, Index]:
     """Return the indexes that serve the pull and the purge."""
     return (
-        Index(None, "account_id", "changed_at", unique=True),
+        # The predicate holds for every row. It hides the index from lookups by id, for which the
+        # planner would choose it when its statistics lack the account, and scan all its rows.
+        Index(
+            None,
+            "account_id",
+            "changed_at",
+            unique=True,
+            postgresql_where=text("changed_at IS NOT NULL"),
+        ),
         Index(
             f"ix_{table_name}_deleted",
             "changed_at",

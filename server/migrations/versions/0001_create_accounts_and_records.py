@@ -94,6 +94,7 @@ def upgrade() -> None:
         "contractors",
         ["account_id", "changed_at"],
         unique=True,
+        postgresql_where=sa.text("changed_at IS NOT NULL"),
     )
     op.create_index(
         "ix_contractors_deleted",
@@ -195,6 +196,7 @@ def upgrade() -> None:
         "my_products",
         ["account_id", "changed_at"],
         unique=True,
+        postgresql_where=sa.text("changed_at IS NOT NULL"),
     )
     op.create_index(
         "ix_my_products_deleted",
@@ -236,7 +238,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("account_id", "id", name=op.f("pk_plots")),
     )
     op.create_index(
-        op.f("ix_plots_account_id_changed_at"), "plots", ["account_id", "changed_at"], unique=True
+        op.f("ix_plots_account_id_changed_at"),
+        "plots",
+        ["account_id", "changed_at"],
+        unique=True,
+        postgresql_where=sa.text("changed_at IS NOT NULL"),
     )
     op.create_index(
         "ix_plots_deleted",
@@ -321,6 +327,7 @@ def upgrade() -> None:
         "purchases",
         ["account_id", "changed_at"],
         unique=True,
+        postgresql_where=sa.text("changed_at IS NOT NULL"),
     )
     op.create_index(
         "ix_purchases_deleted",
@@ -398,6 +405,7 @@ def upgrade() -> None:
         "entries",
         ["account_id", "changed_at"],
         unique=True,
+        postgresql_where=sa.text("changed_at IS NOT NULL"),
     )
     op.create_index(
         "ix_entries_deleted",
