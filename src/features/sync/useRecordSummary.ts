@@ -52,15 +52,14 @@ export function useRecordSummary({ kind, record }: SyncedRecord): RecordSummary 
         title: t('sync.kinds.profile'),
         subtitle: '',
         icon: Settings,
-        editorHref: '/settings',
+        editorHref: '/settings/profile',
       };
     default:
       return {
         title: record.name,
         subtitle: t(`sync.kinds.${kind}`),
         icon: { plots: LandPlot, products: FlaskConical, contractors: UserRound }[kind],
-        editorHref:
-          kind === 'contractors' ? `/contractors/${record.id}` : `/${kind}/${record.id}/edit`,
+        editorHref: `/${kind}/${record.id}/edit`,
       };
   }
 }
