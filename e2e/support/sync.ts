@@ -1,7 +1,22 @@
 import type { Page } from '@playwright/test';
 
 import { buildPlot, buildProductLine, buildTreatment } from '../../test/factories';
+import { pullRecords } from './accounts';
 import { API_URL } from './environment';
+
+export const ALL_SENT = 'wszystko wysłane';
+
+export function getButton(scope, name) {
+  return scope.getByRole('button', { name, exact: typeof name === 'string' });
+}
+
+export function getRow(page, title) {
+  return getButton(page, new RegExp(`^${title}`));
+}
+
+export async function pullNotes(account) {
+  return (await pullRecords(account)).entries.map(({ notes }) => notes).sort();
+}
 
 export function getSyncIndicator(page: Page, status: string) {
   return page.getByRole('button', { name: `Synchronizacja: ${status}` });

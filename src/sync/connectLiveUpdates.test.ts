@@ -22,6 +22,14 @@ test('sends the token in the first message and not in the URL', () => {
   expect(sockets[0].send.mock.calls).toEqual([['{"token":"secret"}']]);
 });
 
+test('resolves a relative API address against the origin of the page', () => {
+  globalThis.location = { origin: 'https://app.kroplik.example' };
+
+  connectLiveUpdates('/api', 'secret', onChange);
+
+  expect(sockets[1].url).toBe('wss://app.kroplik.example/api/live');
+});
+
 test('reconnects after the server closes the socket', () => {
   sockets[0].onclose();
 

@@ -12,13 +12,15 @@ export function connectLiveUpdates(
   token: string,
   onChange: () => void,
 ): () => void {
+  // The web build may use a relative `apiUrl`, which browsers before 2024 reject for a WebSocket.
+  const baseUrl = apiUrl.startsWith('/') ? location.origin + apiUrl : apiUrl;
   let socket: WebSocket;
   let failureCount = 0;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
   function openSocket(): void {
     let openedAt = Infinity;
-    socket = new WebSocket(`${apiUrl.replace(/^http/, 'ws')}/live`);
+    socket = new WebSocket(`${baseUrl.replace(/^http/, 'ws')}/live`);
     socket.onopen = () => {
       openedAt = Date.now();
       socket.send(JSON.stringify({ token }));

@@ -15,9 +15,13 @@ function activateWaitingRelease(): void {
 
 async function registerServiceWorker(scriptUrl: string, signal: AbortSignal): Promise<void> {
   const { serviceWorker } = navigator;
+  let hasUserActed = false;
+  for (const eventName of ['pointerdown', 'keydown']) {
+    addEventListener(eventName, () => (hasUserActed = true), { capture: true, once: true });
+  }
   registration = await serviceWorker.register(scriptUrl);
-  // Only a page that has just loaded is certain to hold no typed text.
-  if (!navigator.userActivation?.hasBeenActive) activateWaitingRelease();
+  if (!hasUserActed) activateWaitingRelease();
+
   let isControlled = serviceWorker.controller !== null;
   serviceWorker.addEventListener(
     'controllerchange',
