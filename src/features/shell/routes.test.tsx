@@ -33,7 +33,7 @@ const IDS_BY_SECTION = {
   purchases: purchase.id,
   entries: entry.id,
   register: 'score-250-ec',
-  threats: 'parch-jabloni',
+  threats: 'apple-scab',
 };
 
 const routes = readdirSync('app/(app)', { recursive: true })
