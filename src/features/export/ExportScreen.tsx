@@ -5,7 +5,6 @@ import { RowCard } from '@/src/components/Card';
 import { Screen } from '@/src/components/layout/Screen';
 import { Section } from '@/src/components/layout/Section';
 import { ListRow } from '@/src/components/ListRow';
-import { Notice } from '@/src/components/Notice';
 import { Segments } from '@/src/components/Segments';
 import { Text } from '@/src/components/Text';
 import { useToday } from '@/src/components/useToday';
@@ -81,7 +80,6 @@ export function ExportScreen(): ReactNode {
           <Text variant="secondary">{t('exporting.format.browserPdfHint')}</Text>
         )}
       </Section>
-      {entryCount === 0 && <Notice tone="neutral" message={t(`exporting.empty.${kind}`)} />}
       {entryCount && kind === 'statutory' ? (
         <Section title={t('exporting.readiness.title')}>
           <ReadinessCard scope={scope} />

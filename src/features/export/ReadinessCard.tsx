@@ -22,8 +22,8 @@ const INITIAL_GAP_COUNT = 4;
 const GAP_PAGE_SIZE = 20;
 
 function getEditorHref({ field, target: { kind, id } }: ReadinessGap): Href {
-  if (field === 'parcelId' && kind === 'plots') return `/plots/${id}/edit?focus=parcelIds`;
-  return `/${kind}/${id}/edit`;
+  if (kind !== 'plots') return `/${kind}/${id}/edit`;
+  return `/plots/${id}/edit?focus=${field === 'parcelId' ? 'parcelIds' : 'eppoCode'}`;
 }
 
 function GapRow({ gap }: { gap: ReadinessGap }): ReactNode {
