@@ -1,5 +1,8 @@
+import { buildPlot, buildTreatment } from '../../test/factories';
 import { captureScreen } from '../support/captureScreen';
 import { createAccount, getDemoAccount, openApp } from '../support/fixtures';
+
+const DAY_MS = 86_400_000;
 
 captureScreen('journal', ({ page }) => openApp(page, getDemoAccount()), { isMain: true });
 
@@ -26,9 +29,30 @@ captureScreen('journal-filter-dates', async ({ page }) => {
   await page.getByRole('radio', { name: 'Wybierz daty' }).click();
 });
 
+async function openJournalWithPlans(page) {
+  const plot = buildPlot({ name: 'Sad za domem, część północna przy starej stodole' });
+  const buildPlan = (dayCount) => {
+    const date = new Date(Date.now() + dayCount * DAY_MS).toISOString();
+    return buildTreatment([plot], {}, { status: 'planned', date, reminderAt: date });
+  };
+  const account = await createAccount({
+    records: { plots: [plot], entries: [2, -2, -5].map(buildPlan) },
+  });
+  await openApp(page, account, '/', { deviceOptions: { notificationPermission: 'denied' } });
+}
+
+captureScreen('journal-notices', ({ page }) => openJournalWithPlans(page), { isMain: true });
+
 captureScreen('journal-overdue', async ({ page }) => {
-  await openApp(page, getDemoAccount());
-  await page.getByRole('button', { name: /zaległ.* plan/ }).click();
+  await openJournalWithPlans(page);
+  await page.getByRole('button', { name: '2 zaległe plany' }).click();
+});
+
+captureScreen('journal-unsent', async ({ page, context }) => {
+  await openJournalWithPlans(page);
+  await context.setOffline(true);
+  await page.getByRole('button', { name: 'Oznacz jako wykonany' }).first().click();
+  await page.getByRole('dialog').getByRole('button', { name: /^Dziś/ }).click();
 });
 
 for (const [name, query] of Object.entries({

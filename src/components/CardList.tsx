@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type RefreshControlProps } from 'react-native';
 
 import { SPACING } from '@/src/core/theme/tokens';
@@ -14,6 +14,8 @@ interface CardListProps<Item> {
   isCardStart?: (item: Item) => boolean;
   header?: ReactElement | null;
   empty?: ReactElement | null;
+  /** A new value returns the list to its top. */
+  resetKey?: unknown;
   bottomPadding?: number;
   refreshControl?: ReactElement<RefreshControlProps>;
 }
@@ -26,9 +28,16 @@ export function CardList<Item>({
   isCardStart,
   header,
   empty,
+  resetKey,
   bottomPadding = SPACING.lg,
   refreshControl,
 }: CardListProps<Item>): ReactNode {
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [resetKey]);
+
   function isCardBoundary(index: number): boolean {
     const item = items[index];
     return index === 0 || item === undefined || Boolean(isCardStart?.(item));
@@ -36,6 +45,7 @@ export function CardList<Item>({
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) => (

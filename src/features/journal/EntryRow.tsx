@@ -10,12 +10,12 @@ import { IconTile } from '@/src/components/Icon';
 import { Text } from '@/src/components/Text';
 import { Touchable } from '@/src/components/Touchable';
 import { useToday } from '@/src/components/useToday';
-import { getWallClock } from '@/src/core/dates';
 import { useFormatter } from '@/src/core/formatter';
 import { SPACING } from '@/src/core/theme/tokens';
 import { getEntryDay, getEntryTime } from '@/src/domain/entries';
 import { isOverdue } from '@/src/domain/filters';
 import type { Entry } from '@/src/domain/records';
+import { getReminderWallClock } from '@/src/domain/reminders';
 import { getEntryIcon, getEntryTone } from '@/src/features/entries/entryAppearance';
 import { EntryPreHarvestBadge } from '@/src/features/entries/EntryPreHarvestBadge';
 import { EntryStatusBadge } from '@/src/features/entries/EntryStatusBadge';
@@ -91,7 +91,7 @@ function ReminderBadge({ entry }: { entry: Entry }): ReactNode {
   const { formatDay } = useFormatter();
   const today = useToday();
   if (!entry.reminderAt || isOverdue(entry, today)) return null;
-  const { day, time } = getWallClock(entry.reminderAt, entry.utcOffsetMinutes);
+  const { day, time } = getReminderWallClock(entry.reminderAt, entry);
   const label = day === getEntryDay(entry) ? time : `${formatDay(day, 'short')}, ${time}`;
   return (
     <View role="img" aria-label={t('journal.reminderAt', { time: label })}>

@@ -87,6 +87,7 @@ export function FacetSheet({
         <CardList
           items={options.filter(({ label }) => matchesQuery(label, query))}
           getKey={({ key }) => key}
+          resetKey={query}
           renderRow={renderOption}
           empty={<EmptyState illustration="search" title={t('journal.noResults.title')} />}
         />

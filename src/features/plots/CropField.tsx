@@ -133,6 +133,7 @@ function CropSheet({ title, value, onPick, onClose }: CropSheetProps): ReactNode
       <CardList
         items={listCropChoices(plots, query, language)}
         getKey={({ name }) => name}
+        resetKey={query}
         renderRow={renderOption}
       />
     </Sheet>

@@ -112,6 +112,7 @@ export function FieldsScreen(): ReactNode {
         items={flattenPlotTree(buildPlotTree(searchPlots(plots, query, language)))}
         getKey={({ plot }) => plot.id}
         isCardStart={({ isNested }) => !isNested}
+        resetKey={query}
         renderRow={renderPlot}
         header={
           query ? null : (

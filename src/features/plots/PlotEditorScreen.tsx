@@ -63,6 +63,12 @@ function PlotEditor({ plot, parent, areParcelsFocused = false }: PlotEditorProps
     area?.gt(0) && !form.isSaving && !form.isSaved
       ? findAreaOverflow({ id: plot?.id, parent, areaHa: convertToHectares(area, areaUnit) }, plots)
       : null;
+  const areaWarning =
+    overflow &&
+    t('plots.editor.quartersExceed', {
+      quartersArea: formatArea(overflow.quartersAreaHa, areaUnit, language),
+      plotArea: formatArea(overflow.plotAreaHa, areaUnit, language),
+    });
 
   return (
     <EditorScreen
@@ -71,16 +77,12 @@ function PlotEditor({ plot, parent, areParcelsFocused = false }: PlotEditorProps
       form={form}
     >
       {parent && <Text color="textSecondary">{t('plots.quarterOf', { name: parent.name })}</Text>}
-      <RequiredPlotFields form={form} areaUnit={areaUnit} isQuarter={kind === 'quarter'} />
-      {overflow && (
-        <Notice
-          tone="warning"
-          message={t('plots.editor.quartersExceed', {
-            quartersArea: formatArea(overflow.quartersAreaHa, areaUnit, language),
-            plotArea: formatArea(overflow.plotAreaHa, areaUnit, language),
-          })}
-        />
-      )}
+      <RequiredPlotFields
+        form={form}
+        areaUnit={areaUnit}
+        isQuarter={kind === 'quarter'}
+        areaWarning={areaWarning}
+      />
       {plot && form.values.crop !== plot.crop && <Notice message={t('plots.editor.historyKept')} />}
       <TextField
         isOptional

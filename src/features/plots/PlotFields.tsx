@@ -10,12 +10,18 @@ import { isStandardParcelId, parseParcelIds } from '@/src/domain/plots';
 import { CropField } from './CropField';
 import type { PlotForm } from './usePlotForm';
 
+interface RequiredPlotFieldsProps extends PlotForm {
+  isQuarter?: boolean;
+  areaWarning?: string | null;
+}
+
 /** The three fields that every plot needs. */
 export function RequiredPlotFields({
   form,
   areaUnit,
   isQuarter = false,
-}: PlotForm & { isQuarter?: boolean }): ReactNode {
+  areaWarning,
+}: RequiredPlotFieldsProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>
@@ -30,6 +36,7 @@ export function RequiredPlotFields({
         placeholder={t(`plots.editor.areaExamples.${areaUnit}`)}
         {...form.bindText('area')}
       />
+      {areaWarning ? <Notice tone="warning" message={areaWarning} /> : null}
       <CropField
         label={t('plots.fields.crop')}
         value={form.values.crop}

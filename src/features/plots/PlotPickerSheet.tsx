@@ -151,6 +151,7 @@ function OpenPlotPickerSheet({
         items={flattenPlotTree(nodes)}
         getKey={({ plot }) => plot.id}
         isCardStart={({ isNested }) => !isNested}
+        resetKey={query}
         renderRow={renderPlot}
         empty={
           plots.length === 0 ? (
