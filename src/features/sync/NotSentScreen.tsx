@@ -82,7 +82,7 @@ export function NotSentScreen(): ReactNode {
         ListHeaderComponent={ConnectionNotice}
         ListEmptyComponent={
           <EmptyState
-            illustration="cloud"
+            illustration="orchard"
             title={t('sync.notSent.emptyTitle')}
             message={t('sync.notSent.emptyMessage')}
           />
