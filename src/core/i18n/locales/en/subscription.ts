@@ -31,9 +31,9 @@ export const subscription = {
     noPrice: 'The price appears once the store can be reached.',
   },
   benefits: {
-    entries: 'Unlimited treatments, field work, harvests and notes',
-    record: 'The full history of every plot, ready to export',
-    devices: 'One account on your phone and in the browser',
+    entries: 'Unlimited entries of every kind',
+    record: 'Full plot history, ready to export',
+    devices: 'On your phone and in the browser',
   },
   buyOnPhone: {
     title: 'Subscribe on your phone.',

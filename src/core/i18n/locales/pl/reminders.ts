@@ -15,7 +15,7 @@ export const reminders = {
   },
   past: 'Ta pora już minęła, więc przypomnienie się nie pojawi.',
   afterStart: 'Przypomnienie wypada po planowanym rozpoczęciu.',
-  phoneOnly: 'Przypomnienie pojawi się na telefonie, jeśli wcześniej otworzysz na nim Kroplik.',
+  phoneOnly: 'Przypomnienie pojawi się na telefonie, jeśli wcześniej otworzysz na nim aplikację.',
   channelName: 'Przypomnienia o zaplanowanych pracach',
   schedulingFailed: 'Nie udało się ustawić przypomnień. Spróbujemy przy następnym otwarciu.',
   denied: {

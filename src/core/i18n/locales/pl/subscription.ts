@@ -33,9 +33,9 @@ export const subscription = {
     noPrice: 'Cena pojawi się po połączeniu ze sklepem.',
   },
   benefits: {
-    entries: 'Zabiegi, prace, zbiory i notatki bez limitu',
-    record: 'Pełna historia każdego pola, gotowa do eksportu',
-    devices: 'Jedno konto na telefonie i w przeglądarce',
+    entries: 'Wszystkie wpisy bez limitu',
+    record: 'Pełna historia pól do eksportu',
+    devices: 'Na telefonie i w przeglądarce',
   },
   buyOnPhone: {
     title: 'Abonament kupisz na telefonie.',
