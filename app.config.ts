@@ -6,7 +6,8 @@ const LOCATION_USAGE_EN =
   'Kroplik uses your location to get the temperature and wind for an entry.';
 const LOCATION_USAGE_PL = 'Kroplik używa lokalizacji, aby pobrać temperaturę i wiatr do wpisu.';
 
-const { APPLE_TEAM_ID, GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } = process.env;
+const GOOGLE_SERVICES_JSON = process.env.GOOGLE_SERVICES_JSON;
+const GOOGLE_SERVICES_PLIST = process.env.GOOGLE_SERVICES_PLIST;
 
 if (Boolean(GOOGLE_SERVICES_JSON) !== Boolean(GOOGLE_SERVICES_PLIST)) {
   throw new Error('Set both GOOGLE_SERVICES_JSON and GOOGLE_SERVICES_PLIST, or neither');
@@ -35,7 +36,7 @@ const config: ExpoConfig = {
   },
   ios: {
     bundleIdentifier: APP_ID,
-    appleTeamId: APPLE_TEAM_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
     googleServicesFile: GOOGLE_SERVICES_PLIST,
     config: { usesNonExemptEncryption: false },
