@@ -9,7 +9,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '@/src/components/Card';
-import { goBack } from '@/src/components/layout/navigation';
 import { Section } from '@/src/components/layout/Section';
 import { ListRow } from '@/src/components/ListRow';
 import { ConfirmDialog } from '@/src/components/overlays/ConfirmDialog';
@@ -23,12 +22,17 @@ import {
   cancelEntry,
   returnEntryToPlanned,
 } from '@/src/domain/treatments/transitions';
-import { deleteRecord, saveRecord } from '@/src/stores/records';
+import { saveRecord } from '@/src/stores/records';
 
 import { useEntryDescription } from '../useEntryDescription';
 import { useEntrySettings } from '../useEntrySettings';
 
-export function EntryActions({ entry }: { entry: Entry }): ReactNode {
+interface EntryActionsProps {
+  entry: Entry;
+  onDelete: () => Promise<void>;
+}
+
+export function EntryActions({ entry, onDelete }: EntryActionsProps): ReactNode {
   const { t } = useTranslation();
   const { formatDay } = useFormatter();
   const { reminderLeadMin } = useEntrySettings();
@@ -48,19 +52,13 @@ export function EntryActions({ entry }: { entry: Entry }): ReactNode {
     showToast(t('entries.detail.cancelled'));
   }
 
-  async function deleteEntry(): Promise<void> {
-    await deleteRecord('entries', id);
-    showToast(t('entries.detail.deleted'));
-    goBack();
-  }
-
   return (
     <Section title={t('entries.detail.actions')}>
       <RowCard>
         <ListRow
           icon={Copy}
           title={t('entries.detail.duplicate')}
-          onPress={() => router.push({ pathname: '/entries/new', params: { duplicateId: id } })}
+          onPress={() => router.navigate({ pathname: '/entries/new', params: { duplicateId: id } })}
         />
         {type === 'treatment' && (
           <ListRow
@@ -114,7 +112,7 @@ export function EntryActions({ entry }: { entry: Entry }): ReactNode {
         title={t('entries.detail.deleteTitle', { title })}
         message={t('entries.detail.deleteMessage', { day: formatDay(getEntryDay(entry), 'full') })}
         confirmLabel={t('common.actions.delete')}
-        onConfirm={deleteEntry}
+        onConfirm={onDelete}
         onClose={() => setOpenDialog(null)}
       />
     </Section>
