@@ -166,7 +166,7 @@ test('a treatment stays readable after its product is deleted', async ({ page })
   await page.getByText('Nie masz jeszcze środków').waitFor();
   await page.goto(`/entries/${entry.id}`);
 
-  await expect(page.getByText('Score 250 EC').first()).toBeVisible();
+  await expect(page.getByRole('main').getByText('Score 250 EC').first()).toBeVisible();
 });
 
 test("a threat leads to the register products for the user's crop", async ({ page }) => {

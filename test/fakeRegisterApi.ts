@@ -1,4 +1,4 @@
-import { AxiosError } from 'axios';
+import { AxiosError, type AxiosAdapter } from 'axios';
 
 import { client } from '@/src/api/generated/client.gen';
 import type { RegisterProduct } from '@/src/domain/records';
@@ -29,8 +29,8 @@ export function serveRegister(products: RegisterProduct[]) {
     return { close: () => undefined };
   } as unknown as typeof WebSocket;
 
-  client.instance.defaults.adapter = async (config) => {
-    const url = new URL(client.instance.getUri(config));
+  const adapter: AxiosAdapter = async (config) => {
+    const url = new URL(config.url);
     if (!server.isReachable || !url.pathname.startsWith('/register')) {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     }
@@ -40,5 +40,6 @@ export function serveRegister(products: RegisterProduct[]) {
       throw new AxiosError('Not Found', AxiosError.ERR_BAD_REQUEST, config, null, response);
     return response;
   };
+  client.setConfig({ adapter });
   return server;
 }

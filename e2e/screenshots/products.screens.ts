@@ -150,3 +150,15 @@ captureScreen('product-editor-invalid', async ({ page }) => {
   await openApp(page, await createAccount(), '/products/new');
   await page.getByRole('button', { name: 'Zapisz środek' }).click();
 });
+
+captureScreen('product-picker', async ({ page }) => {
+  await openApp(page, getDemoAccount(), '/entries/new?type=treatment');
+  await page.getByRole('button', { name: 'Dodaj środek' }).click();
+});
+
+captureScreen('product-picker-search', async ({ page }) => {
+  await openApp(page, getDemoAccount(), '/entries/new?type=treatment');
+  await page.getByRole('button', { name: 'Dodaj środek' }).click();
+  await page.getByRole('textbox', { name: 'Szukaj w moich i w rejestrze' }).fill('scor');
+  await page.getByRole('button', { name: /^Scorpion 325 SC/ }).waitFor();
+});

@@ -36,3 +36,14 @@ captureScreen('threat-offline', async ({ page, context }) => {
   await page.getByRole('button', { name: /^Przędziorek owocowiec/ }).click();
   await page.getByText('Offline.', { exact: true }).waitFor();
 });
+
+captureScreen('threat-picker', async ({ page }) => {
+  await openApp(page, getDemoAccount(), '/entries/new?type=treatment');
+  await page.getByRole('button', { name: /^Agrofag/ }).click();
+});
+
+captureScreen('threat-picker-free-text', async ({ page }) => {
+  await openApp(page, getDemoAccount(), '/entries/new?type=treatment');
+  await page.getByRole('button', { name: /^Agrofag/ }).click();
+  await page.getByRole('textbox', { name: 'Szukaj lub wpisz własną' }).fill('parch');
+});

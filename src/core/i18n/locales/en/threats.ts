@@ -19,7 +19,7 @@ export const threats = {
   picker: {
     title: 'Reason for the treatment',
     search: 'Search, or type your own',
-    suggested: 'Registered for this product',
+    suggested: 'For the chosen products',
     recent: 'Recently chosen',
     all: 'Diseases, pests and weeds',
     useText: 'Use “{{name}}”',

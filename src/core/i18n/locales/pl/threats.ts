@@ -19,7 +19,7 @@ export const threats = {
   picker: {
     title: 'Przyczyna zabiegu',
     search: 'Szukaj lub wpisz własną',
-    suggested: 'Z rejestru dla tego środka',
+    suggested: 'Dla wybranych środków',
     recent: 'Ostatnio wybierane',
     all: 'Choroby, szkodniki i chwasty',
     useText: 'Wpisz „{{name}}”',
