@@ -164,3 +164,28 @@ test('a parcel id of another form warns and saves', async ({ page }) => {
     .poll(() => pullLivePlots(account))
     .toMatchObject([{ parcelIds: ['141201_1.0001.1867/2', '12/3'] }]);
 });
+
+test('a link to a missing EPPO code focuses that field', async ({ page }) => {
+  const plot = buildPlot({ crop: 'szafran', eppoCode: null });
+
+  await openApp(
+    page,
+    await createAccount({ records: { plots: [plot] } }),
+    `/plots/${plot.id}/edit?focus=eppoCode`,
+  );
+
+  await expect(page.getByRole('textbox', { name: 'Kod EPPO' })).toBeFocused();
+});
+
+test('a plot added in the picker is selected', async ({ page }) => {
+  await openApp(page, await createAccount(), '/calculator');
+  await getButton(page, /Obszar z pól/).click();
+
+  await getButton(page, 'Dodaj pole').click();
+  await page.getByRole('textbox', { name: 'Nazwa' }).fill('Wiśnie');
+  await page.getByRole('textbox', { name: 'Powierzchnia' }).last().fill('1,8');
+  await pickCrop(page, 'wisnia', 'Wiśnia');
+  await getButton(page, 'Zapisz pole').click();
+
+  await expect(page.getByRole('checkbox', { name: /Wiśnie/ })).toBeChecked();
+});

@@ -1,3 +1,4 @@
+import { buildPlot } from '../../test/factories';
 import { captureScreen } from '../support/captureScreen';
 import { createAccount, getDemoAccount, openApp } from '../support/fixtures';
 
@@ -16,6 +17,12 @@ captureScreen('fields', ({ page }) => openApp(page, getDemoAccount(), '/fields')
 captureScreen('fields-empty', async ({ page }) => openApp(page, await createAccount(), '/fields'));
 
 captureScreen('plot', ({ page }) => openOrchard(page), { isMain: true, height: 1200 });
+
+captureScreen('plot-delete-dialog', async ({ page }) => {
+  const plot = buildPlot();
+  await openApp(page, await createAccount({ records: { plots: [plot] } }), `/plots/${plot.id}`);
+  await page.getByRole('button', { name: 'Usuń' }).click();
+});
 
 captureScreen('plot-editor-errors', async ({ page }) => {
   await openApp(page, getDemoAccount(), '/plots/new');
@@ -55,3 +62,9 @@ captureScreen('plot-archive', ({ page }) => openApp(page, getDemoAccount(), '/pl
 captureScreen('plot-archive-empty', async ({ page }) =>
   openApp(page, await createAccount(), '/plots/archive'),
 );
+
+captureScreen('plot-picker', async ({ page }) => {
+  await openApp(page, getDemoAccount(), '/calculator');
+  await page.getByRole('button', { name: 'Obszar z pól' }).click();
+  await page.getByRole('checkbox', { name: /^Gala/ }).click();
+});

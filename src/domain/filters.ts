@@ -5,7 +5,15 @@ import { foldText, splitSearchTerms } from '@/src/core/text';
 import { getCropKey } from './crops';
 import { getEntriesInRange, getEntryDay } from './entries';
 import { getOverlappingPlotIds } from './ground';
-import type { Entry, EntryType, MyProduct, Plot } from './records';
+import type {
+  Entry,
+  EntryType,
+  MyProduct,
+  Plot,
+  ProductLine,
+  TreatedPlot,
+  TreatmentDetail,
+} from './records';
 
 export interface EntryFilter {
   types: readonly EntryType[];
@@ -51,9 +59,6 @@ export const EMPTY_FILTER: EntryFilter = {
 /** Bounds the scan that runs after every save. */
 const OVERDUE_LOOKBACK_DAYS = 365;
 
-// Records are immutable, so each entry's text is folded once for all keystrokes.
-const searchTexts = new WeakMap<Entry, string>();
-
 export function isFilterActive(filter: EntryFilter): boolean {
   const { types, productKeys, cropKeys, plotIds, fromDay, toDay, query, isOverdueOnly } = filter;
   const hasFacetValue = [types, productKeys, cropKeys, plotIds].some((values) => values.length > 0);
@@ -95,37 +100,45 @@ function createCropNameResolver(plots: readonly Plot[]): (entry: Entry) => strin
   };
 }
 
-function getSearchText(entry: Entry): string {
-  let text = searchTexts.get(entry);
-  if (text === undefined) {
-    const { notes, treatment, fieldWork, harvest } = entry;
-    const parts = [
-      notes,
-      fieldWork?.otherLabel,
-      harvest?.crop,
-      treatment?.sprayer,
-      treatment?.contractorName,
-    ];
-    for (const line of treatment?.productLines ?? []) parts.push(line.productName, line.reason);
-    for (const plot of treatment?.treatedPlots ?? []) parts.push(plot.name, plot.crop);
-    text = foldText(parts.join('\n'));
-    searchTexts.set(entry, text);
-  }
-  return text;
+/** Product names, reasons and plot names repeat across entries, so each text is folded once. */
+function createTextMatcher(term: string): (text: string | null | undefined) => boolean {
+  const results = new Map<string, boolean>();
+  return (text) => {
+    if (!text) return false;
+    let isMatch = results.get(text);
+    if (isMatch === undefined) {
+      isMatch = foldText(text).includes(term);
+      results.set(text, isMatch);
+    }
+    return isMatch;
+  };
 }
 
 function createTermPredicate(term: string, { labelsByReference }: FilterContext): EntryPredicate {
+  const matchesText = createTextMatcher(term);
   const references = new Set<string | null | undefined>();
   for (const [reference, label] of labelsByReference) {
-    if (foldText(label).includes(term)) references.add(reference);
+    if (matchesText(label)) references.add(reference);
   }
-  return (entry) =>
-    references.has(entry.type) ||
-    references.has(entry.contractorId) ||
-    references.has(entry.treatment?.threatId) ||
-    references.has(entry.fieldWork?.workType) ||
-    entry.plotIds.some((plotId) => references.has(plotId)) ||
-    getSearchText(entry).includes(term);
+  const matchesLine = (line: ProductLine): boolean =>
+    matchesText(line.productName) || matchesText(line.reason);
+  const matchesPlot = (plot: TreatedPlot): boolean =>
+    matchesText(plot.name) || matchesText(plot.crop);
+  const matchesTreatment = (treatment: TreatmentDetail): boolean =>
+    references.has(treatment.threatId) ||
+    treatment.productLines.some(matchesLine) ||
+    treatment.treatedPlots.some(matchesPlot) ||
+    matchesText(treatment.sprayer) ||
+    matchesText(treatment.contractorName);
+
+  return ({ type, contractorId, plotIds, notes, treatment, fieldWork, harvest }) =>
+    references.has(type) ||
+    references.has(contractorId) ||
+    references.has(fieldWork?.workType) ||
+    plotIds.some((plotId) => references.has(plotId)) ||
+    matchesText(notes) ||
+    matchesText(fieldWork?.otherLabel ?? harvest?.crop) ||
+    (treatment ? matchesTreatment(treatment) : false);
 }
 
 function createPlotPredicate(plotIds: readonly string[], plots: readonly Plot[]): EntryPredicate {

@@ -37,16 +37,16 @@ export function EditPlotScreen(): ReactNode {
   const plot = storedPlot ?? initialPlot;
   const parent = useRecord('plots', plot?.parentId);
   if (!plot) return <MissingRecordScreen />;
-  return <PlotEditor plot={plot} parent={parent} areParcelsFocused={focus === 'parcelIds'} />;
+  return <PlotEditor plot={plot} parent={parent} focusedField={focus} />;
 }
 
 interface PlotEditorProps {
   plot?: Plot;
   parent?: Plot;
-  areParcelsFocused?: boolean;
+  focusedField?: string;
 }
 
-function PlotEditor({ plot, parent, areParcelsFocused = false }: PlotEditorProps): ReactNode {
+function PlotEditor({ plot, parent, focusedField }: PlotEditorProps): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormatter();
   const { isProfessional } = useEntrySettings();
@@ -90,7 +90,7 @@ function PlotEditor({ plot, parent, areParcelsFocused = false }: PlotEditorProps
         placeholder={t('plots.editor.varietyExample')}
         {...form.bindText('variety')}
       />
-      {isProfessional && <StatutoryPlotFields form={form} isFocused={areParcelsFocused} />}
+      {isProfessional && <StatutoryPlotFields form={form} focusedField={focusedField} />}
       <TextField isOptional multiline label={t('plots.fields.notes')} {...form.bindText('notes')} />
     </EditorScreen>
   );

@@ -49,10 +49,13 @@ export function RequiredPlotFields({
   );
 }
 
-export function StatutoryPlotFields({
-  form,
-  isFocused,
-}: Pick<PlotForm, 'form'> & { isFocused: boolean }): ReactNode {
+interface StatutoryPlotFieldsProps {
+  form: PlotForm['form'];
+  /** `parcelIds` or `eppoCode` unfolds the fields and focuses that one. */
+  focusedField?: string;
+}
+
+export function StatutoryPlotFields({ form, focusedField }: StatutoryPlotFieldsProps): ReactNode {
   const { t } = useTranslation();
   const parcelIds = parseParcelIds(form.values.parcelIds);
   const unusualParcelIds = parcelIds.filter((parcelId) => !isStandardParcelId(parcelId));
@@ -64,7 +67,7 @@ export function StatutoryPlotFields({
           ? joinDetails([parcelIds.join(', '), form.values.aidFieldLabel, form.values.eppoCode])
           : t('plots.editor.statutorySummary')
       }
-      isInitiallyOpen={isFocused}
+      isInitiallyOpen={focusedField === 'parcelIds' || focusedField === 'eppoCode'}
       hasError={['parcelIds', 'aidFieldLabel', 'eppoCode'].some((path) => form.getError(path))}
     >
       <TextField
@@ -74,7 +77,7 @@ export function StatutoryPlotFields({
         multiline
         autoCapitalize="characters"
         autoCorrect={false}
-        autoFocus={isFocused}
+        autoFocus={focusedField === 'parcelIds'}
         {...form.bindText('parcelIds')}
       />
       {unusualParcelIds.length > 0 && (
@@ -96,6 +99,7 @@ export function StatutoryPlotFields({
         hint={t('plots.editor.eppoHint')}
         autoCapitalize="characters"
         autoCorrect={false}
+        autoFocus={focusedField === 'eppoCode'}
         {...form.bindText('eppoCode')}
       />
     </Disclosure>
