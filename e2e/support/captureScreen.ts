@@ -61,6 +61,8 @@ export function captureScreen(
         await page.screenshot({ path: `screenshots/${name}.${variant}.png` });
 
         const { violations } = await new AxeBuilder({ page })
+          // react-native-web removes the role, but not aria-modal, of a modal that another covers.
+          .exclude('[aria-modal]:not([role])')
           .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
           .analyze();
         const violationTexts = violations.flatMap(({ id, nodes }) =>

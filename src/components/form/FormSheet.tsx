@@ -24,8 +24,6 @@ export function FormSheet({
   children,
 }: FormSheetProps): ReactNode {
   const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
-  // A swipe has already slid the sheet out of view, so returning to the form must remount it.
-  const [mountCount, setMountCount] = useState(0);
   const footer = (
     <>
       {form.saveErrorMessage && <Notice tone="danger" message={form.saveErrorMessage} />}
@@ -34,7 +32,6 @@ export function FormSheet({
   );
   return (
     <Sheet
-      key={mountCount}
       isOpen
       title={title}
       footer={footer}
@@ -44,10 +41,7 @@ export function FormSheet({
       <DiscardChangesDialog
         isOpen={isDiscardDialogOpen}
         onDiscard={onClose}
-        onClose={() => {
-          setIsDiscardDialogOpen(false);
-          setMountCount(mountCount + 1);
-        }}
+        onClose={() => setIsDiscardDialogOpen(false)}
       />
     </Sheet>
   );

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetView, useBottomSheetTimingConfigs } from '@gorhom/bottom-sheet';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -42,6 +42,13 @@ export function BottomSheetModal({
   // The window's height, less the keyboard's while it is open.
   const [availableHeight, setAvailableHeight] = useState(useWindowDimensions().height);
   const maxHeight = availableHeight - insets.top - HANDLE_HEIGHT - SPACING.xl;
+  const sheetRef = useRef<BottomSheet>(null);
+
+  function handleSwipeDown(): void {
+    onClose();
+    // A sheet that is still mounted is asking about unsaved changes, so it slides back into view.
+    requestAnimationFrame(() => sheetRef.current?.snapToIndex(0));
+  }
 
   return (
     <Modal
@@ -64,6 +71,7 @@ export function BottomSheetModal({
               style={StyleSheet.absoluteFill}
             />
             <BottomSheet
+              ref={sheetRef}
               enablePanDownToClose
               enableContentPanningGesture={false}
               animationConfigs={animationConfigs}
@@ -74,7 +82,7 @@ export function BottomSheetModal({
               backgroundComponent={null}
               handleComponent={SheetHandle}
               style={styles.sheet}
-              onClose={onClose}
+              onClose={handleSwipeDown}
             >
               <BottomSheetView>
                 <View
