@@ -19,7 +19,7 @@ const OUTPUT_DIRECTORY = path.resolve(__dirname, '../docs/samples');
 async function signIn(email: string): Promise<{ farmName: string | null }> {
   client.setConfig({ baseURL: API_URL });
   await requestSignInCode({ body: { email } });
-  const mailbox = await client.instance.get<{ code: string }>('/dev/mailbox', {
+  const mailbox = await client.instance.get<{ code: string }>(`${API_URL}/dev/mailbox`, {
     params: { email },
   });
   const { data } = await verifySignInCode({ body: { email, code: mailbox.data.code } });

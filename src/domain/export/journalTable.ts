@@ -71,6 +71,7 @@ function defineColumns(
   formatUnit: Formatter['formatUnit'],
 ): ColumnDefinition<JournalItem>[] {
   const define = defineColumn<JournalItem>;
+  // Header, cell type, spreadsheet width, print layout, cell value.
   return [
     define(headers.rowNumber, 'number', 7, 36, (_item, rowNumber) => String(rowNumber)),
     define(headers.date, 'date', 12, 62, ({ entry }) => getEntryDay(entry)),

@@ -51,7 +51,7 @@ test('fills every column of a complete treatment', async () => {
       Data: '2027-05-13',
       'Godzina rozpoczęcia': '06:15',
       'Pole / kwatera': 'Sad za domem',
-      'Identyfikator działki': '141201_1.0001.1867/2 (działka rolna A)',
+      'Identyfikator działki': '141201_1.0001.1867/2 (A)',
       'Wielkość obszaru': '2.5',
       'Jednostka obszaru': 'ha',
       Uprawa: 'jabłoń',

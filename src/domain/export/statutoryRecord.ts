@@ -76,7 +76,7 @@ function getTreatedSize(plot: TreatedPlot | null, treatment: TreatmentDetail): Q
 
 function formatLocation({ parcelIds, aidFieldLabel }: TreatedPlot): string {
   const parcels = parcelIds.join(', ');
-  return aidFieldLabel ? `${parcels} (działka rolna ${aidFieldLabel})`.trimStart() : parcels;
+  return aidFieldLabel ? `${parcels} (${aidFieldLabel})`.trimStart() : parcels;
 }
 
 function listRecordItems(entry: Entry, scope: ExportScope): RecordItem[] {
@@ -105,6 +105,7 @@ function listRecordItems(entry: Entry, scope: ExportScope): RecordItem[] {
 
 const define = defineColumn<RecordItem>;
 
+// Header, cell type, spreadsheet width, print layout, cell value.
 const COLUMNS: ColumnDefinition<RecordItem>[] = [
   define('Lp.', 'number', 7, 36, (_item, rowNumber) => String(rowNumber)),
   define(
