@@ -5,11 +5,12 @@ import { createExportScope } from './scope';
 
 const plot = buildPlot({ parcelIds: ['141201_1.0001.1867/2'] });
 const product = buildMyProduct({ id: 'score-250-ec', permitNo: null });
+const fertiliser = buildMyProduct({ name: 'Mocznik', kind: 'fertiliser', permitNo: null });
 
 function assess(entries, plots = [plot]) {
   return assessReadiness(
     createExportScope(
-      { entries, plots, products: [product], contractors: [] },
+      { entries, plots, products: [product, fertiliser], contractors: [] },
       { kind: 'statutory', fromDay: '2027-01-01', toDay: '2027-12-31', plotIds: [] },
     ),
   );
@@ -29,6 +30,7 @@ test.each([
   ['waterRate', 'entries', buildSpray({ dose: '150', doseUnit: 'ml/100l' }, { waterLHa: null })],
   ['reason', 'entries', buildSpray({ reason: null })],
   ['treatedQuantity', 'entries', buildSpray({ doseUnit: 'g/m3' })],
+  ['doseUnit', 'entries', buildSpray({ doseUnit: '%', productName: 'Siarkol' })],
   ['plot', 'entries', buildTreatment([])],
   ['permitNo', 'products', buildSpray({ permitNo: null })],
   ['permitNo', 'entries', buildSpray({ permitNo: null, productRef: 'deleted' })],
@@ -38,6 +40,12 @@ test.each([
 
 test('does not require a water rate for a dose per hectare', () => {
   expect(assess([buildSpray({}, { waterLHa: null })]).gaps).toEqual([]);
+});
+
+test('requires neither a permit nor a reason for a fertiliser in the tank mix', () => {
+  const spray = buildSpray({ productRef: fertiliser.id, permitNo: null, reason: null });
+
+  expect(assess([spray]).gaps).toEqual([]);
 });
 
 test('reports a missing EPPO code for a crop outside the catalog', () => {

@@ -1,10 +1,17 @@
 /** What the statutory record still lacks, and the record in which to enter it. */
-import { getDoseBasis } from '../doses';
+import { getDoseBasis, inferMeasure } from '../doses';
 import type { Entry, ProductLine, TreatedPlot, TreatmentDetail } from '../records';
 import { getExportedPlots, getPermitNo, getReason, type ExportScope } from './scope';
 
 export type MissingField =
-  'parcelId' | 'eppoCode' | 'permitNo' | 'reason' | 'waterRate' | 'treatedQuantity' | 'plot';
+  | 'parcelId'
+  | 'eppoCode'
+  | 'permitNo'
+  | 'reason'
+  | 'waterRate'
+  | 'doseUnit'
+  | 'treatedQuantity'
+  | 'plot';
 
 /** A value entered in a plot or a product completes every treatment that lacks it. */
 export interface GapTarget {
@@ -64,8 +71,10 @@ function findLineGaps(
 ): Gap[] {
   const entryTarget: GapTarget = { kind: 'entries', id: entry.id, name: line.productName };
   const gaps: Gap[] = [];
+  const product = scope.productsByRef.get(line.productRef);
+  // A fertiliser or an adjuvant in the tank mix has no permit and needs no entry in the record.
+  if (product && product.kind !== 'ppp') return gaps;
   if (!getPermitNo(line, scope)) {
-    const product = scope.productsByRef.get(line.productRef);
     gaps.push({
       field: 'permitNo',
       target: product ? { kind: 'products', id: product.id, name: product.name } : entryTarget,
@@ -74,6 +83,9 @@ function findLineGaps(
   if (!getReason(line, treatment)) gaps.push({ field: 'reason', target: entryTarget });
   if (getDoseBasis(line.doseUnit) === 'waterL' && !treatment.waterLHa) {
     gaps.push({ field: 'waterRate', target: entryTarget });
+  }
+  if (line.doseUnit === '%' && inferMeasure(line.productName) === 'lOrKg') {
+    gaps.push({ field: 'doseUnit', target: entryTarget });
   }
   if (lacksTreatedQuantity(line, treatment)) {
     gaps.push({ field: 'treatedQuantity', target: entryTarget });

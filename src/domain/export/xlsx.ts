@@ -1,26 +1,29 @@
 import type { CellObject } from 'xlsx';
 
+import { DAY_MS } from '@/src/core/dates';
+
 import type { CellType, ExportCell, ExportTable } from './table';
 
-const MILLISECONDS_PER_DAY = 86_400_000;
 const UNIX_EPOCH_SERIAL = 25_569;
+// Readers decode "_x0041_" as "A" unless its first underscore is itself escaped.
+const CHARACTER_ESCAPE_PATTERN = /_(?=x[\da-f]{4}_)/gi;
 
 // Serial numbers are computed here because the library converts Date objects in the device's zone.
 function createCell(cell: ExportCell, type: CellType): CellObject | null {
   if (!cell) return null;
   switch (type) {
     case 'text':
-      return { t: 's', v: cell };
+      return { t: 's', v: cell.replace(CHARACTER_ESCAPE_PATTERN, '_x005F_') };
     case 'number':
       return { t: 'n', v: Number(cell) };
     case 'date':
       return {
         t: 'n',
-        v: Date.parse(cell) / MILLISECONDS_PER_DAY + UNIX_EPOCH_SERIAL,
+        v: Date.parse(cell) / DAY_MS + UNIX_EPOCH_SERIAL,
         z: 'yyyy-mm-dd',
       };
     case 'time':
-      return { t: 'n', v: Date.parse(`1970-01-01T${cell}:00Z`) / MILLISECONDS_PER_DAY, z: 'hh:mm' };
+      return { t: 'n', v: Date.parse(`1970-01-01T${cell}:00Z`) / DAY_MS, z: 'hh:mm' };
   }
 }
 

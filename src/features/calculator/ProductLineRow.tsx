@@ -37,10 +37,12 @@ export function ProductLineRow({
 }: ProductLineRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatUnit } = useFormatter();
+  // A long unit such as "ml/100 m²" would leave no room for the dose beside the name.
+  const minFieldWidth = doseUnit.includes('/100') ? 180 : 140;
   return (
     <View style={styles.row}>
       <View style={styles.fields}>
-        <FieldRow minWidth={140}>
+        <FieldRow minWidth={minFieldWidth}>
           <Touchable
             aria-label={product ? t('calculator.changeProduct', { name }) : undefined}
             onPress={onChooseProduct}

@@ -45,7 +45,7 @@ export function SprayerFields({ form }: { form: EditorForm<CalculatorValues> }):
       <FieldRow minWidth={96} weights={[5, 3, 0.5]}>
         <DecimalField
           label={t('calculator.area')}
-          placeholder={t('calculator.placeholders.area')}
+          placeholder="0"
           trailing={
             <UnitSelect
               label={t('calculator.areaUnit')}
@@ -59,13 +59,13 @@ export function SprayerFields({ form }: { form: EditorForm<CalculatorValues> }):
         />
         <DecimalField
           label={t('calculator.water')}
-          placeholder={t('calculator.placeholders.water')}
+          placeholder="0"
           unit={formatUnit('l/ha')}
           {...bindLiveText(form, 'waterLHa')}
         />
         <DecimalField
           label={t('calculator.tank')}
-          placeholder={t('calculator.placeholders.tank')}
+          placeholder="0"
           unit={formatUnit('l')}
           {...bindLiveText(form, 'tankL')}
         />

@@ -68,7 +68,7 @@ test('a missing water rate opens the editor of its treatment', async () => {
   const spray = buildSpray({ waterLHa: null, productLines });
   await renderExport({ entries: [spray] });
 
-  fireEvent.press(screen.getByRole('button', { name: /Brak ilości wody/ }));
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: /Brak ilości wody/ })));
 
   expect(screen).toHavePathname(`/entries/${spray.id}/edit`);
 });

@@ -78,6 +78,12 @@ describe('XLSX', () => {
     expect([t, v, f]).toEqual(['s', NOTES, undefined]);
   });
 
+  test('keeps text that looks like a character escape', async () => {
+    const sheet = await createSheet({ entries: [{ ...spray, notes: 'partia_x0041_' }] });
+
+    expect(sheet.U2.v).toBe('partia_x0041_');
+  });
+
   test('has a filter row', async () => {
     expect((await createSheet())['!autofilter']).toEqual({ ref: 'A1:U2' });
   });

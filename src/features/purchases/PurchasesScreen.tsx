@@ -64,7 +64,7 @@ function MonthHeader({ firstDay, totalPln }: { firstDay: Day; totalPln: Decimal 
 function PurchaseRow({ purchase }: { purchase: Purchase }): ReactNode {
   const { formatDay, formatMoney, formatQuantity } = useFormatter();
   const productName = useProductName(purchase);
-  const { id, date, quantity, unit, pricePln, seller, invoiceNo } = purchase;
+  const { id, date, quantity, unit, pricePln, seller } = purchase;
   return (
     <Touchable onPress={() => router.push(`/purchases/${id}`)} style={styles.row}>
       <View style={styles.line}>
@@ -76,7 +76,7 @@ function PurchaseRow({ purchase }: { purchase: Purchase }): ReactNode {
         </Text>
       </View>
       <Text variant="secondary">
-        {joinDetails([formatDay(date, 'short'), formatQuantity(quantity, unit), seller, invoiceNo])}
+        {joinDetails([formatDay(date, 'short'), formatQuantity(quantity, unit), seller])}
       </Text>
     </Touchable>
   );

@@ -78,7 +78,8 @@ export function toPurchaseValues(
     date: purchase.date,
     quantity: formatInput(purchase.quantity),
     unit: purchase.unit,
-    pricePln: formatInput(purchase.pricePln),
+    // A price with one decimal place reads as money with two: "1149,50".
+    pricePln: formatInput(purchase.pricePln).replace(/[.,]\d$/, '$&0'),
     seller: purchase.seller ?? '',
     invoiceNo: purchase.invoiceNo ?? '',
   };

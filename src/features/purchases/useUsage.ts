@@ -2,7 +2,8 @@ import { useEffect } from 'react';
 import { create } from 'zustand';
 
 import { EMPTY_USAGE, updateUsage, type Usage } from '@/src/domain/stock/usage';
-import { getRecords, useAreEntriesLoaded, useEntries } from '@/src/stores/records';
+import { getRecords, useEntries } from '@/src/stores/records';
+import { useAreRecordsComplete } from '@/src/stores/syncStatus';
 
 // Summing twenty seasons at once would block the UI, so each task adds at most this many entries.
 const ENTRIES_PER_TASK = 500;
@@ -30,10 +31,10 @@ function scheduleUpdate(): void {
 /** The products used by all done treatments, shared by every caller. Null until it is summed. */
 export function useUsage(): Usage | null {
   const entries = useEntries();
-  const areEntriesLoaded = useAreEntriesLoaded();
+  const areRecordsComplete = useAreRecordsComplete();
   const usage = useUsageStore((state) => state.usage);
   useEffect(() => {
-    if (areEntriesLoaded && entries !== useUsageStore.getState().usage?.entries) scheduleUpdate();
-  }, [areEntriesLoaded, entries]);
-  return areEntriesLoaded ? usage : null;
+    if (areRecordsComplete && entries !== useUsageStore.getState().usage?.entries) scheduleUpdate();
+  }, [areRecordsComplete, entries]);
+  return areRecordsComplete ? usage : null;
 }

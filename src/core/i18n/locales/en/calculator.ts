@@ -4,7 +4,6 @@ export const calculator = {
   areaUnit: 'Area unit',
   water: 'Water',
   tank: 'Tank',
-  placeholders: { area: 'e.g. 2.5', water: 'e.g. 400', tank: 'e.g. 600' },
   waterPerGardenArea: '{{rate}} is {{gardenRate}} per 100 m².',
   unusualWater: {
     title: 'Unusual water rate.',

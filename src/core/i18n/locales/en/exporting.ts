@@ -53,6 +53,7 @@ export const exporting = {
       permitNo: 'No permit number',
       reason: 'No reason for the treatment',
       waterRate: 'No water rate',
+      doseUnit: 'Dose in %: enter it in ml or g',
       treatedQuantity: 'No volume or seed weight',
       plot: 'No plot',
     },

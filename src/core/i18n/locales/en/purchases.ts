@@ -2,7 +2,7 @@ export const purchases = {
   title: 'Purchases',
   add: 'Add purchase',
   analyticsLink: 'Analytics',
-  seasonTotal: 'Spent in season {{year}}: {{total}}',
+  seasonTotal: 'Season {{year}}: {{total}}',
   deletedProduct: 'Deleted product',
   empty: {
     title: 'No purchases yet',

@@ -4,7 +4,6 @@ export const calculator = {
   areaUnit: 'Jednostka obszaru',
   water: 'Woda',
   tank: 'Zbiornik',
-  placeholders: { area: 'np. 2,5', water: 'np. 400', tank: 'np. 600' },
   waterPerGardenArea: '{{rate}} to {{gardenRate}} na 100 m².',
   unusualWater: {
     title: 'Nietypowa ilość wody.',

@@ -56,6 +56,7 @@ export const exporting = {
       permitNo: 'Brak numeru zezwolenia',
       reason: 'Brak przyczyny zabiegu',
       waterRate: 'Brak ilości wody',
+      doseUnit: 'Dawka w %: podaj ją w ml lub g',
       treatedQuantity: 'Brak kubatury lub masy nasion',
       plot: 'Brak pola',
     },

@@ -1,8 +1,8 @@
 export const purchases = {
   title: 'Zakupy',
   add: 'Dodaj zakup',
-  analyticsLink: 'Analizy',
-  seasonTotal: 'Wydatki w sezonie {{year}}: {{total}}',
+  analyticsLink: 'Analizy wydatków',
+  seasonTotal: 'Sezon {{year}}: {{total}}',
   deletedProduct: 'Usunięty środek',
   empty: {
     title: 'Nie ma jeszcze zakupów',
