@@ -1,7 +1,7 @@
 import { getApiErrorStatus } from './errors';
 import { client } from './generated/client.gen';
 
-const REQUEST_TIMEOUT_MS = 10_000;
+export const REQUEST_TIMEOUT_MS = 10_000;
 
 export interface ApiClientOptions {
   apiUrl: string;

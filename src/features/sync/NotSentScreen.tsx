@@ -19,7 +19,7 @@ import { useSyncStatus } from '@/src/stores/syncStatus';
 import { StorageError } from '@/src/sync/errors';
 
 import { RefusedRecordCard } from './RefusedRecordCard';
-import { syncAndReportError } from './useSyncRefreshControl';
+import { syncAndReportError } from './syncAndReportError';
 import { WaitingRecordRow } from './WaitingRecordRow';
 
 function ConnectionNotice(): ReactNode {

@@ -51,6 +51,17 @@ test('a 402 opens Subscription', async () => {
   expect(screen).toHavePathname('/subscription');
 });
 
+test('a manual sync slower than 10 s offers a retry', async () => {
+  await renderApp({ url: '/not-sent' });
+  jest.spyOn(getAccountSync(), 'syncNow').mockReturnValue(new Promise(() => {}));
+
+  await pressLastButton('Sprawdź zmiany');
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+
+  expect(screen.getByText(/Serwer długo nie odpowiada/)).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Sprawdź zmiany' })).toBeEnabled();
+});
+
 test('discarding a refused edit brings back the confirmed version', async () => {
   await renderApp({ url: '/not-sent', records: { entries: [entry] } });
   await saveEdit('Zmiana');
