@@ -25,7 +25,7 @@ export const checks = {
     title: 'Too many applications this season.',
     message:
       '{{plotName}}: this is application {{applicationCount}}, and the limit is {{maxApplications}}.',
-    withinLimit: 'application {{applicationCount}} of {{maxApplications}}',
+    withinLimit: 'application\u00a0{{applicationCount}}\u00a0of\u00a0{{maxApplications}}',
   },
   passed: 'Passed: {{subjects}}',
   unknown: 'Not checked: {{subjects}}',

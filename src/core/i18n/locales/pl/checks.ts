@@ -24,7 +24,7 @@ export const checks = {
     title: 'Za dużo zabiegów w sezonie.',
     message:
       '{{plotName}}: to {{applicationCount}}. zabieg tym środkiem, a limit wynosi {{maxApplications}}.',
-    withinLimit: 'zabieg {{applicationCount}} z {{maxApplications}}',
+    withinLimit: 'zabieg\u00a0{{applicationCount}}\u00a0z\u00a0{{maxApplications}}',
   },
   passed: 'Zgodne: {{subjects}}',
   unknown: 'Nie sprawdzono: {{subjects}}',
