@@ -1,4 +1,4 @@
-import { useQueries, useQueryClient, type Query } from '@tanstack/react-query';
+import { useQueries, useQueryClient, type Query, type QueryClient } from '@tanstack/react-query';
 
 import { DAY_MS, MINUTE_MS } from '@/src/core/dates';
 import { getAccountCache, useMyProducts } from '@/src/stores/records';
@@ -13,6 +13,14 @@ import {
   listRegisterIds,
 } from './register/registerQueries';
 
+async function refreshStoredProduct(queryClient: QueryClient, registerId: string): Promise<null> {
+  const stored = await readProduct(getAccountCache(), registerId);
+  if (!stored || Date.now() - stored.savedAtMs > DAY_MS) {
+    queryClient.setQueryData(getProductQueryKey(registerId), await downloadProduct(registerId));
+  }
+  return null;
+}
+
 /** Keeps the uses of every register product in My products on the device, refreshed daily. */
 export function RegisterCacheEffects(): null {
   const queryClient = useQueryClient();
@@ -20,18 +28,10 @@ export function RegisterCacheEffects(): null {
   const isOnline = useIsOnline();
   const registerIds = listRegisterIds(useMyProducts());
 
-  async function refreshStoredProduct(registerId: string): Promise<null> {
-    const stored = await readProduct(getAccountCache(), registerId);
-    if (!stored || Date.now() - stored.savedAtMs > DAY_MS) {
-      queryClient.setQueryData(getProductQueryKey(registerId), await downloadProduct(registerId));
-    }
-    return null;
-  }
-
   useQueries({
     queries: registerIds.map((registerId) => ({
       queryKey: ['register', 'stored-product', userId, registerId],
-      queryFn: () => refreshStoredProduct(registerId),
+      queryFn: () => refreshStoredProduct(queryClient, registerId),
       enabled: isOnline,
       networkMode: 'always',
       retry: false,
