@@ -28,6 +28,7 @@ from kroplik.records.schemas import (
 from kroplik.register.edition import build_register_id
 
 FARM_TIME_ZONE = ZoneInfo("Europe/Warsaw")
+YEARLY_PRICE_FACTOR = Decimal("1.06")
 
 
 def get_farm_today() -> date:
@@ -74,7 +75,8 @@ class Farm:
             )
         return self.products[product]
 
-    def add_purchase(self, day: date, product: CatalogProduct, quantity: Decimal | int) -> None:
+    def add_purchase(self, day: date, product: CatalogProduct, quantity: int) -> None:
+        price_factor = YEARLY_PRICE_FACTOR ** (day.year - get_farm_today().year)
         self.purchases.append(
             Purchase(
                 product_ref=str(self.get_or_add_product(product).id),
@@ -82,7 +84,7 @@ class Farm:
                 date=day,
                 quantity=Decimal(quantity),
                 unit=product.unit,
-                price_pln=round(product.unit_price_pln * quantity, 2),
+                price_pln=round(product.unit_price_pln * price_factor * quantity, 2),
                 seller="Sklep Sadownika, Grójec",
                 invoice_no=f"FV/{len(self.purchases) * 7 + 104}/{day.year}",
                 **build_identity(),

@@ -109,7 +109,9 @@ def add_season(orchard: Orchard, year: int) -> None:
     farm, cherries, strawberries = orchard.farm, orchard.cherries, orchard.strawberries
     apples = [orchard.forest_orchard, orchard.home_orchard]
 
-    for month, day, bbch_stage, products in APPLE_SPRAYS:
+    # Each season leaves out another spray, so that their totals differ.
+    sprays = [spray for index, spray in enumerate(APPLE_SPRAYS) if index != 1 + year % 3]
+    for month, day, bbch_stage, products in sprays:
         instant = build_season_time(year, month, day, "06:30")
         contractor = orchard.spray_contractor if month >= 6 else None
         farm.add_treatment(instant, apples, products, bbch_stage, contractor)

@@ -1,5 +1,6 @@
 """The jobs, sent by Celery's scheduler through Redis to a worker process."""
 
+import json
 import sys
 from datetime import UTC, datetime, timedelta
 
@@ -9,7 +10,7 @@ from celery.beat import Scheduler
 
 from dev.processes import Process, wait_until
 from kroplik.settings import WorkerSettings
-from kroplik.worker import REGISTER_UPDATE_TASK, create_celery_app
+from kroplik.worker import PURGE_TASK, REGISTER_UPDATE_TASK, create_celery_app
 from tests.factories import build_entry, mark_deleted
 from tests.programs import RedisProcess
 from tests.register.factories import write_edition
@@ -65,6 +66,16 @@ def test_the_worker_updates_the_register(celery_app, connection, empty_register)
 
     wait_until(lambda: connection.execute(query).fetchone())
     assert connection.execute(query).fetchall() == [("Alfa 250 EC",)]
+
+
+def test_the_worker_logs_json(celery_app, directory):
+    log_path = directory / "worker.log"
+
+    celery_app.send_task(PURGE_TASK)
+
+    wait_until(lambda: "Purge finished" in log_path.read_text())
+    lines = [line for line in log_path.read_text().splitlines() if "Purge finished" in line]
+    assert json.loads(lines[0])["logger"] == "kroplik.sync.purge"
 
 
 def test_the_beat_command_keeps_its_schedule_in_the_given_file(environment, tmp_path):
