@@ -15,6 +15,8 @@ WEB_FILES = {
     "index.html": "<!doctype html><title>Kroplik</title>",
     "service-worker.js": "self.skipWaiting();",
     BUNDLE_PATH: "console.log('Kroplik');\n" * 100,
+    # nginx does not decode this file, so any content will do.
+    f"{BUNDLE_PATH}.br": "Brotli data" * 100,
 }
 
 
@@ -88,8 +90,12 @@ def test_sends_security_headers(browser, path):
     assert expected <= set(browser.get(path).headers)
 
 
-def test_compresses_the_bundle(browser):
-    assert browser.get(f"/{BUNDLE_PATH}").headers["Content-Encoding"] == "gzip"
+@pytest.mark.parametrize(("accepted", "expected"), [("gzip", "gzip"), ("gzip, br", "br")])
+def test_sends_the_bundle_in_the_best_accepted_encoding(browser, accepted, expected):
+    headers = browser.head(f"/{BUNDLE_PATH}", headers={"Accept-Encoding": accepted}).headers
+
+    assert headers["Content-Encoding"] == expected
+    assert headers["Content-Type"] == "application/javascript"
 
 
 def test_compresses_a_pull(device):
