@@ -12,6 +12,7 @@ import { addNote, buildSprayedPlot, startEntry } from './support/sync';
 const test = base.extend({
   serviceWorkers: 'allow',
   /** A private copy of the web build with a service worker, on a port of its own. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   site: async ({}, provideFixture, testInfo) => {
     const directory = testInfo.outputPath('site');
     const pagePath = path.join(directory, 'index.html');

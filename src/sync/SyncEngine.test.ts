@@ -212,7 +212,7 @@ describe('trial limit', () => {
 
   test('counts an entry once when a pull returns it while it is still queued', async () => {
     await phone.save('entries', buildEntry());
-    for (const attempt of [1, 2]) {
+    for (let attempt = 0; attempt < 2; attempt += 1) {
       phone.lostResponseIndex = 1;
       await expect(phone.synchronize()).rejects.toThrow('lost response');
     }

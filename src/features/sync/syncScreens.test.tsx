@@ -22,7 +22,9 @@ function refuseEdit(refusal) {
 }
 
 function pressLastButton(name) {
-  return act(async () => fireEvent.press(screen.getAllByRole('button', { name }).at(-1)));
+  return act(async () => {
+    fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+  });
 }
 
 test('the header counts the records that wait offline', async () => {
