@@ -73,7 +73,6 @@ export function DecimalField({
     <TextField
       keyboardType={isSigned ? signedKeyboardType : 'decimal-pad'}
       autoCorrect={false}
-      selectTextOnFocus
       {...props}
     />
   );
