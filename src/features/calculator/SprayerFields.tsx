@@ -42,7 +42,7 @@ export function SprayerFields({ form }: { form: EditorForm<CalculatorValues> }):
 
   return (
     <>
-      <FieldRow minWidth={96} weights={[5, 3, 0.5]}>
+      <FieldRow minWidth={96} weights={[8, 5, 2]}>
         <DecimalField
           label={t('calculator.area')}
           placeholder="0"

@@ -8,12 +8,12 @@ export const exporting = {
   period: {
     title: 'Period',
     season: 'Season {{year}}',
-    custom: 'Choose dates',
+    custom: 'Custom',
     from: 'From',
     to: 'To',
     reversed: 'The end date is before the start date.',
   },
-  plots: { title: 'Plots', all: 'All', chosen: 'Chosen', chosenCount: 'Chosen: {{total}}' },
+  plots: { title: 'Plots', all: 'All plots', chosen: 'Chosen', chosenCount: 'Chosen: {{total}}' },
   format: {
     title: 'Format',
     xlsx: 'Excel',
