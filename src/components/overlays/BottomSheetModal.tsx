@@ -1,12 +1,14 @@
 import BottomSheet, { BottomSheetView, useBottomSheetTimingConfigs } from '@gorhom/bottom-sheet';
 import { useRef, useState, type ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '@/src/core/theme/theme';
 import { MOTION_MS, SHADOW, SPACING } from '@/src/core/theme/tokens';
+
+import { OverlayModal } from './OverlayModal';
 
 interface BottomSheetModalProps {
   label: string;
@@ -26,10 +28,6 @@ function SheetHandle(): ReactNode {
   );
 }
 
-/**
- * A bottom sheet inside a native Modal. Unlike a portal, the Modal keeps React context, takes
- * Android's back button, and hides the screen behind it from screen readers.
- */
 export function BottomSheetModal({
   label,
   isTall,
@@ -51,13 +49,7 @@ export function BottomSheetModal({
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <OverlayModal label={label} onClose={onClose}>
       <GestureHandlerRootView style={styles.backdrop}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <View
@@ -99,7 +91,7 @@ export function BottomSheetModal({
           </View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
-    </Modal>
+    </OverlayModal>
   );
 }
 

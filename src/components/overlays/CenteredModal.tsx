@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { createStyles } from '@/src/core/theme/theme';
 import { RADIUS, SHADOW, SPACING } from '@/src/core/theme/tokens';
+
+import { OverlayModal } from './OverlayModal';
 
 interface CenteredModalProps {
   label: string;
@@ -22,18 +24,12 @@ export function CenteredModal({
 }: CenteredModalProps): ReactNode {
   const styles = useStyles();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <OverlayModal label={label} onClose={onClose}>
       <View style={styles.backdrop}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.panel, { maxWidth }, isTall && styles.tall]}>{children}</View>
       </View>
-    </Modal>
+    </OverlayModal>
   );
 }
 
