@@ -37,6 +37,7 @@ export function JournalScreen(): ReactNode {
   // The search field shows each keystroke before the entries are filtered.
   const appliedFilter = useDeferredValue(filter);
   const entries = useFilteredEntries(appliedFilter);
+  const isUnfiltered = !isFilterActive(appliedFilter);
 
   function changeFilter(changes: Partial<EntryFilter>): void {
     setFilter((currentFilter) => ({ ...currentFilter, ...changes }));
@@ -81,10 +82,8 @@ export function JournalScreen(): ReactNode {
   const notices = (
     <Column gap="sm">
       <FirstSyncProgress />
-      <NotificationsDeniedBanner />
-      {!isFilterActive(appliedFilter) && (
-        <OverdueNotice onPress={() => changeFilter({ isOverdueOnly: true })} />
-      )}
+      {isUnfiltered && <NotificationsDeniedBanner />}
+      {isUnfiltered && <OverdueNotice onPress={() => changeFilter({ isOverdueOnly: true })} />}
     </Column>
   );
   const emptyState = hasEntries ? (

@@ -6,8 +6,8 @@ export const plots = {
   clearSearch: 'Clear search',
   plotCount_one: '{{count}} plot',
   plotCount_other: '{{count}} plots',
-  quarterCount_one: '{{count}} quarter',
-  quarterCount_other: '{{count}} quarters',
+  quarterCount_one: '{{count}}\u00a0quarter',
+  quarterCount_other: '{{count}}\u00a0quarters',
   quarterOf: 'Quarter of “{{name}}”',
   nextTreatment: 'Treatment {{day}}, {{time}}',
   empty: {
