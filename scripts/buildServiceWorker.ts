@@ -21,7 +21,8 @@ async function buildServiceWorker(exportDirectory: string): Promise<void> {
     globDirectory: exportDirectory,
     globPatterns: ['**/*'],
     // Replaces the default, which skips the fonts and icons under assets/node_modules.
-    globIgnores: ['metadata.json', '**/*.{map,gz,br}'],
+    // pdf.js is left out because the labels that it draws need a connection.
+    globIgnores: ['metadata.json', '**/*.{map,gz,br}', '**/pdfJsSources-*.js'],
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/api\//],
