@@ -13,10 +13,10 @@ export const more = {
     deletedEntries: { title: 'Usunięte wpisy', subtitle: 'Do przywrócenia przez 30 dni' },
     threats: { title: 'Agrofagi', subtitle: 'Szkodniki, choroby i chwasty' },
   },
-  subscription: 'Subskrypcja',
+  subscription: 'Abonament',
   subscriptionStatus: {
     trial: 'Wersja próbna · wpisy: {{used}}/{{limit}}',
-    active: 'Aktywna',
-    expired: 'Wygasła',
+    active: 'Aktywny',
+    expired: 'Wygasł',
   },
 };

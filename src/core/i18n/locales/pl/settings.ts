@@ -29,7 +29,7 @@ export const settings = {
     dutyMessage:
       'Ten obowiązek trwa także po usunięciu konta. Pobierz ewidencję w pliku Excel lub CSV.',
     subscription:
-      'Usunięcie konta nie anuluje subskrypcji. Wyłącz odnawianie w App Store lub Google Play.',
+      'Usunięcie konta nie anuluje abonamentu. Wyłącz odnawianie w App Store lub Google Play.',
     exportFirst: 'Eksportuj dziennik',
     confirmTitle: 'Usunąć konto {{email}}?',
     confirmMessage: 'Wszystkie dane znikną z serwera i z tego urządzenia. Tego nie można cofnąć.',
