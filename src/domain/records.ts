@@ -13,8 +13,6 @@ export type {
   Contractor,
   Entitlement,
   Entry,
-  FieldWorkDetail,
-  HarvestDetail,
   MyProduct,
   Plot,
   ProductLine,
