@@ -162,6 +162,18 @@ test('an empty account adds its first plot without leaving the editor', async ({
   await expect(page.getByRole('checkbox', { name: 'Sad za domem' })).toBeChecked();
 });
 
+test('a line of a deleted product is still checked against the register', async ({ page }) => {
+  const plot = buildPlot();
+  const { id: productRef } = buildMyProduct();
+  const productLines = [buildProductLine({ productRef, dose: '0.25' })];
+  const spray = buildTreatment([plot], { productLines }, { date: LAST_SPRAY_DATE });
+  const account = await createAccount({ records: { plots: [plot], entries: [spray] } });
+
+  await openApp(page, account, `/entries/${spray.id}`);
+
+  await expect(page.getByText(/Jabłoń: najwyżej 0,2\sl\/ha/)).toBeVisible();
+});
+
 test('moving a plan moves its reminder', async ({ page }) => {
   const plot = buildPlot();
   const plan = buildTreatment(

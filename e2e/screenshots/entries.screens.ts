@@ -171,9 +171,25 @@ captureScreen(
   'treatment-editor-expired',
   async ({ page }) => {
     await openOrchard(page, ({ spray }) => `${getRepeatPath({ spray })}&day=2040-05-13`);
-    await page.getByText('Tego środka nie wolno już stosować.').waitFor();
+    await page.getByText('Zezwolenie wygasa przed tym zabiegiem.').waitFor();
   },
   { height: 1100 },
+);
+
+captureScreen(
+  'treatment-editor-hobby',
+  async ({ page }) => {
+    const account = await createAccount({ profile: { userType: 'hobby', areaUnit: 'a' } });
+    await putRecords(account, {
+      plots: [buildPlot({ name: 'Grządka', areaHa: '0.005', crop: 'ogórek', eppoCode: 'CUMSA' })],
+      products: [await buildRegisteredProduct(account, 'Mospilan 20 SP', [])],
+    });
+    await openApp(page, account, '/entries/new');
+    await page.getByRole('checkbox', { name: 'Grządka' }).click();
+    await clickButton(page, 'Mospilan 20 SP');
+    await page.getByRole('button', { name: 'Wpisz karencję' }).waitFor();
+  },
+  { height: 1500 },
 );
 
 captureScreen('treatment-editor-trial-limit', async ({ page }) => {

@@ -66,7 +66,7 @@ export function inferMeasure(productName: string): Measure {
 
 /**
  * Converts a dose to l, kg or pieces per unit of its basis. A concentration becomes a dose per
- * hectare when `waterLHa` is known, and keeps the basis `waterL` otherwise.
+ * hectare when `waterLHa` is above zero, and keeps the basis `waterL` otherwise.
  */
 export function normalizeDose(
   { dose, doseUnit, productName = '' }: Dose,
@@ -75,7 +75,9 @@ export function normalizeDose(
   const { basis, factor, measure: unitMeasure } = UNIT_DEFINITIONS[doseUnit];
   const measure = unitMeasure === 'lOrKg' ? inferMeasure(productName) : unitMeasure;
   const value = factor === '1' ? new Decimal(dose) : new Decimal(dose).times(factor);
-  if (basis === 'waterL' && waterLHa) return { value: value.times(waterLHa), measure, basis: 'ha' };
+  const hasWaterRate = waterLHa && new Decimal(waterLHa).gt(0);
+  if (basis === 'waterL' && hasWaterRate)
+    return { value: value.times(waterLHa), measure, basis: 'ha' };
   return { value, measure, basis };
 }
 

@@ -16,7 +16,11 @@ const limitedProduct = buildMyProduct({
 });
 
 function runCheck(plot, entries, { product = limitedProduct, checkedEntryId = 'new' } = {}) {
-  const index = indexApplications(entries, ['score-250-ec'], checkedEntryId);
+  const index = indexApplications(
+    entries,
+    ({ productRef }) => productRef === 'score-250-ec',
+    checkedEntryId,
+  );
   return checkApplications(
     { product, registerProduct: null },
     [buildTreatedPlot(plot)],

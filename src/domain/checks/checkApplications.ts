@@ -1,5 +1,6 @@
 import { getQuarters } from '../ground';
-import type { Entry, Plot, TreatedPlot } from '../records';
+import type { Entry, Plot, ProductLine, TreatedPlot } from '../records';
+import { listTreatedCrops } from '../treatments/treatedPlots';
 import { findLabelValue, type LabelSources } from './labelValues';
 
 export type ApplicationsCheck =
@@ -17,14 +18,13 @@ export type ApplicationIndex = ReadonlyMap<string, readonly string[]>;
 /** `seasonEntries` are one calendar year's entries. `checkedEntryId` is left out of the index. */
 export function indexApplications(
   seasonEntries: readonly Entry[],
-  productRefs: readonly string[],
+  isProductLine: (line: ProductLine) => boolean,
   checkedEntryId: string,
 ): ApplicationIndex {
   const index = new Map<string, string[]>();
   for (const { id, status, plotIds, treatment } of seasonEntries) {
     if (status !== 'done' || id === checkedEntryId) continue;
-    if (!treatment?.productLines.some(({ productRef }) => productRefs.includes(productRef)))
-      continue;
+    if (!treatment?.productLines.some(isProductLine)) continue;
     for (const plotId of plotIds) index.set(plotId, [...(index.get(plotId) ?? []), id]);
   }
   return index;
@@ -51,9 +51,15 @@ export function checkApplications(
   plots: readonly Plot[],
   index: ApplicationIndex,
 ): ApplicationsCheck {
+  const limitsByCrop = new Map(
+    listTreatedCrops({ treatedPlots }).map((crop) => [
+      crop,
+      findLabelValue(sources, crop, 'maxApplications'),
+    ]),
+  );
   const counts = treatedPlots
     .flatMap(({ plotId, name, crop }) => {
-      const maxApplications = findLabelValue(sources, crop, 'maxApplications');
+      const maxApplications = limitsByCrop.get(crop) ?? null;
       if (maxApplications === null) return [];
       return {
         plotName: name,

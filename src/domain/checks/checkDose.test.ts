@@ -1,6 +1,6 @@
 import { buildRegisterProduct, buildRegisterUse } from '@/test/registerFactories';
 
-import { checkDose } from './checkDose';
+import { checkDose, listOfferedDoses } from './checkDose';
 
 function buildUse(value, unit, overrides = {}) {
   return buildRegisterUse({ dose: `${value} ${unit}`, maxDoses: [{ value, unit }], ...overrides });
@@ -46,8 +46,15 @@ describe('a maximum of 2.5 l/ha', () => {
     });
   });
 
+  test('answers unknown for a concentration with a water rate of zero', () => {
+    expect(runCheck(uses, '300', 'ml/100l', { waterLHa: '0' }).status).toBe('unknown');
+  });
+
   test('does not compare kilograms with litres', () => {
-    expect(runCheck(uses, '9', 'kg/ha')).toMatchObject({ status: 'unknown', cause: 'noLimit' });
+    expect(runCheck(uses, '9', 'kg/ha')).toMatchObject({
+      status: 'unknown',
+      cause: 'otherMeasure',
+    });
   });
 
   test('ignores the uses for another crop', () => {
@@ -101,5 +108,31 @@ test('warns when the dose is above the limit of one of several crops', () => {
   expect(runCheck(uses, '1.5', 'l/ha', { crops: ['jabłoń', 'grusza'] })).toMatchObject({
     status: 'warning',
     crop: 'grusza',
+  });
+});
+
+describe('the offered doses', () => {
+  const product = buildRegisterProduct({
+    uses: [
+      buildUse('0.2', 'l/ha', { threat: 'mączniak jabłoni' }),
+      buildUse('150', 'ml/ha'),
+      buildUse('1', 'l/ha', { crop: 'wiśnia' }),
+    ],
+  });
+
+  function listDoseValues(crops, reason = null) {
+    return listOfferedDoses(product, { crops, reason, waterLHa: null }).map(({ value }) => value);
+  }
+
+  test('are those of the crop, lowest first', () => {
+    expect(listDoseValues(['jabłoń'])).toEqual(['150', '0.2']);
+  });
+
+  test('are narrowed by the reason', () => {
+    expect(listDoseValues(['jabłoń'], 'mączniak jabłoni')).toEqual(['0.2']);
+  });
+
+  test('leave out a dose above the limit of another treated crop', () => {
+    expect(listDoseValues(['jabłoń', 'wiśnia'])).toEqual(['150', '0.2']);
   });
 });

@@ -1,8 +1,10 @@
+import type { Decimal } from '@/src/core/decimal';
+
 import { normalizeDose, type Dose, type NormalizedDose } from '../doses';
 import type { RegisterProduct } from '../records';
 import { findApplicableUses, type DoseLimit, type RegisterUse } from './registerUses';
 
-type UnknownCause = 'noLimit' | 'noWaterRate' | 'severalLimits';
+type UnknownCause = 'noLimit' | 'otherMeasure' | 'noWaterRate' | 'severalLimits';
 
 export type DoseCheck =
   | { status: 'ok' }
@@ -52,6 +54,9 @@ function checkCropDose(product: RegisterProduct, crop: string, input: DoseCheckI
       })),
     )
     .filter(({ normalized }) => haveSameMeasure(dose, normalized));
+  if (limits.length === 0 && uses.some(({ maxDoses }) => maxDoses.length > 0)) {
+    return createUnknownCheck('otherMeasure', uses);
+  }
   if (limits.some(({ normalized }) => isConvertibleByWaterRate(dose, normalized))) {
     return createUnknownCheck('noWaterRate', uses);
   }
@@ -83,4 +88,23 @@ export function checkDose(product: RegisterProduct, input: DoseCheckInput): Dose
     checks[0] ??
     createUnknownCheck('noLimit', [])
   );
+}
+
+/** Lists the distinct limits of the applicable uses, lowest first, except those above another crop's. */
+export function listOfferedDoses(
+  product: RegisterProduct,
+  input: Omit<DoseCheckInput, 'dose'>,
+): DoseLimit[] {
+  const toDose = ({ value, unit }: DoseLimit): Dose => ({
+    dose: value,
+    doseUnit: unit,
+    productName: product.name,
+  });
+  const getValue = (limit: DoseLimit): Decimal => normalizeDose(toDose(limit)).value;
+  const limits = input.crops
+    .flatMap((crop) => findApplicableUses(product, crop, input.reason))
+    .flatMap((use) => use.maxDoses);
+  return [...new Map(limits.map((limit) => [`${limit.value} ${limit.unit}`, limit])).values()]
+    .filter((limit) => checkDose(product, { ...input, dose: toDose(limit) }).status !== 'warning')
+    .sort((first, second) => getValue(first).comparedTo(getValue(second)));
 }

@@ -6,15 +6,21 @@ import { checkHarvest, getPlotHarvestDate, indexHarvestDates } from './harvestDa
 const orchard = buildPlot();
 const gala = buildPlot({ parentId: orchard.id });
 const ligol = buildPlot({ parentId: orchard.id });
+const cherries = buildPlot({ crop: 'wiśnia' });
+const plots = [orchard, gala, ligol, cherries];
 
 function buildSpray(plot, day, intervals, overrides = {}) {
   const productLines = intervals.map((phiDays) => buildProductLine({ phiDays }));
   return buildTreatment([plot], { productLines }, { date: `${day}T06:00:00.000Z`, ...overrides });
 }
 
-function runCheck(plot, entries, harvestDay, products = []) {
-  const index = indexHarvestDates(entries.sort(compareEntries), products, harvestDay);
-  return checkHarvest(getPlotHarvestDate(plot, [orchard, gala, ligol], index), harvestDay);
+function runCheck(plot, entries, harvestDay, products = [], time = '23:59') {
+  const index = indexHarvestDates(
+    entries.sort(compareEntries),
+    { plots, products },
+    { day: harvestDay, time },
+  );
+  return checkHarvest(getPlotHarvestDate(plot, plots, index), harvestDay);
 }
 
 describe('a spray on 2027-08-25 with intervals of 7 and 14 days', () => {
@@ -34,6 +40,14 @@ describe('a spray on 2027-08-25 with intervals of 7 and 14 days', () => {
 
   test('passes a harvest before the spray', () => {
     expect(runCheck(gala, entries, '2027-08-24')).toEqual({ status: 'ok' });
+  });
+
+  test('passes a harvest earlier on the day of the spray', () => {
+    expect(runCheck(gala, entries, '2027-08-25', [], '07:59')).toEqual({ status: 'ok' });
+  });
+
+  test('warns about a harvest later on the day of the spray', () => {
+    expect(runCheck(gala, entries, '2027-08-25', [], '08:00').status).toBe('warning');
   });
 
   test("counts for the quarter's plot", () => {
@@ -105,4 +119,41 @@ test('a fertiliser in the tank needs no interval', () => {
   expect(
     runCheck(gala, [buildSpray(gala, '2027-08-25', [null])], '2027-08-26', [product]).status,
   ).toBe('ok');
+});
+
+test('a treatment without plot snapshots takes the interval of the current crop', () => {
+  const product = buildMyProduct({ labelValues: [{ crop: 'jabłoń', phiDays: 14 }] });
+  const spray = buildTreatment([gala], { treatedPlots: [] }, { date: '2027-08-25T06:00:00.000Z' });
+
+  expect(runCheck(gala, [spray], '2027-09-07', [product]).earliestDay).toBe('2027-09-08');
+});
+
+describe('one spray of apples and cherries', () => {
+  function runCropCheck(plot, phiDays, labelValues) {
+    const spray = buildTreatment(
+      [gala, cherries],
+      { productLines: [buildProductLine({ phiDays })] },
+      { date: '2027-06-01T06:00:00.000Z' },
+    );
+    return runCheck(plot, [spray], '2027-06-10', [buildMyProduct({ labelValues })]);
+  }
+
+  test.each([
+    ['apples', gala, '2027-06-29'],
+    ['cherries', cherries, '2027-06-15'],
+  ])('gives the %s their own interval', (_name, plot, expectedDay) => {
+    const labelValues = [
+      { crop: 'jabłoń', phiDays: 28 },
+      { crop: 'wiśnia', phiDays: 14 },
+    ];
+
+    expect(runCropCheck(plot, 28, labelValues).earliestDay).toBe(expectedDay);
+  });
+
+  test.each([
+    ['apples', 'warning', gala],
+    ['cherries', 'unknown', cherries],
+  ])('with an interval for apples only, a harvest of %s is %s', (_name, expectedStatus, plot) => {
+    expect(runCropCheck(plot, null, [{ crop: 'jabłoń', phiDays: 28 }]).status).toBe(expectedStatus);
+  });
 });

@@ -1,10 +1,13 @@
 /** The earliest harvest date of a treatment and of a plot, and the check of a harvest against it. */
-import { addDays, getYear, type Day } from '@/src/core/dates';
+import { addDays, getYear, type Day, type WallClock } from '@/src/core/dates';
 
-import { getEntriesInRange, getEntryDay } from '../entries';
+import { getEntriesInRange, getEntryDay, getEntryWallClock } from '../entries';
 import { getOverlappingPlotIds } from '../ground';
-import type { Entry, MyProduct, Plot, TreatmentDetail } from '../records';
-import { findPhiDays, findProductByRef } from './labelValues';
+import type { Entry, MyProduct, Plot, ProductLine, TreatmentDetail } from '../records';
+import { findLineProduct } from '../treatments/lineProducts';
+import type { CurrentRecords } from '../treatments/snapshots';
+import { completeTreatment, listTreatedCrops } from '../treatments/treatedPlots';
+import { findLabelValue } from './labelValues';
 
 /** The longest interval that the server accepts, and so the furthest that a plot looks back. */
 const MAX_PHI_DAYS = 365;
@@ -36,27 +39,34 @@ function mergeHarvestDates(dates: readonly (HarvestDate | null | undefined)[]): 
   };
 }
 
-export function listTreatedCrops({
-  treatedPlots,
-}: Pick<TreatmentDetail, 'treatedPlots'>): string[] {
-  return [...new Set(treatedPlots.map(({ crop }) => crop))];
+/**
+ * A line stores the longest interval of its treatment's crops, so with several crops the label value
+ * of `crop` may shorten it. A line without an interval takes the one that the user has since typed.
+ */
+function findLineInterval(
+  line: ProductLine,
+  product: MyProduct | null,
+  crop: string | undefined,
+  hasSeveralCrops: boolean,
+): number | null {
+  const labelDays =
+    crop === undefined ? null : findLabelValue({ product, registerProduct: null }, crop, 'phiDays');
+  if (typeof line.phiDays !== 'number') return labelDays;
+  return hasSeveralCrops && labelDays !== null ? Math.min(labelDays, line.phiDays) : line.phiDays;
 }
 
-/**
- * Returns null when no product of the entry has an interval, as with fertilisers. A line saved
- * without an interval takes the one that the user has since typed from the label.
- */
-export function getTreatmentHarvestDate(
+function getCropHarvestDate(
   entry: DatedTreatment,
   products: readonly MyProduct[],
+  crop: string | undefined,
 ): HarvestDate | null {
   const { treatment } = entry;
   if (!treatment) return null;
-  const crops = listTreatedCrops(treatment);
+  const hasSeveralCrops = treatment.treatedPlots.some((plot) => plot.crop !== crop);
   return mergeHarvestDates(
     treatment.productLines.map((line) => {
-      const product = findProductByRef(products, line.productRef);
-      const phiDays = line.phiDays ?? findPhiDays({ product, registerProduct: null }, crops);
+      const product = findLineProduct(products, line);
+      const phiDays = findLineInterval(line, product, crop, hasSeveralCrops);
       if (phiDays !== null)
         return { earliestDay: addDays(getEntryDay(entry), phiDays), hasUnknownInterval: false };
       const isProtectionProduct = product
@@ -67,25 +77,52 @@ export function getTreatmentHarvestDate(
   );
 }
 
+/** Returns the latest date over the treated crops, or null when no product has an interval. */
+export function getTreatmentHarvestDate(
+  entry: DatedTreatment,
+  products: readonly MyProduct[],
+): HarvestDate | null {
+  const crops = entry.treatment ? listTreatedCrops(entry.treatment) : [];
+  return crops.length === 0
+    ? getCropHarvestDate(entry, products, undefined)
+    : mergeHarvestDates(crops.map((crop) => getCropHarvestDate(entry, products, crop)));
+}
+
 /** Of an earlier season's treatment, only an interval that reaches into `year` still matters. */
 function carryIntoYear(date: HarvestDate | null, year: number): HarvestDate | null {
   if (!date?.earliestDay || getYear(date.earliestDay) < year) return null;
   return { earliestDay: date.earliestDay, hasUnknownInterval: false };
 }
 
-/** Indexes by plot id the done treatments up to `day`. `entries` must be sorted by `compareEntries`. */
+/** Indexes by plot id the done treatments up to `until`. `entries` must be sorted by `compareEntries`. */
 export function indexHarvestDates(
   entries: readonly Entry[],
-  products: readonly MyProduct[],
-  day: Day,
+  { plots, products }: Pick<CurrentRecords, 'plots' | 'products'>,
+  until: WallClock,
 ): HarvestDateIndex {
-  const year = getYear(day);
+  const year = getYear(until.day);
   const index = new Map<string, HarvestDate>();
-  for (const entry of getEntriesInRange(entries, addDays(day, -MAX_PHI_DAYS), day)) {
-    if (entry.status !== 'done') continue;
-    const entryDate = getTreatmentHarvestDate(entry, products);
-    const date = getYear(getEntryDay(entry)) === year ? entryDate : carryIntoYear(entryDate, year);
+  for (const entry of getEntriesInRange(entries, addDays(until.day, -MAX_PHI_DAYS), until.day)) {
+    if (entry.status !== 'done' || !entry.treatment) continue;
+    const { day, time } = getEntryWallClock(entry);
+    if (day === until.day && time > until.time) continue;
+    const treatment = completeTreatment(entry.treatment, entry, plots);
+    const completedEntry = treatment === entry.treatment ? entry : { ...entry, treatment };
+    const datesByCrop = new Map(
+      listTreatedCrops(treatment).map((crop) => [
+        crop,
+        getCropHarvestDate(completedEntry, products, crop),
+      ]),
+    );
+    const cropsByPlotId = new Map(treatment.treatedPlots.map(({ plotId, crop }) => [plotId, crop]));
     for (const plotId of entry.plotIds) {
+      const crop = cropsByPlotId.get(plotId);
+      // A quarter picked together with its plot has no snapshot.
+      const plotDate =
+        crop === undefined
+          ? getTreatmentHarvestDate(completedEntry, products)
+          : (datesByCrop.get(crop) ?? null);
+      const date = getYear(day) === year ? plotDate : carryIntoYear(plotDate, year);
       const mergedDate = mergeHarvestDates([index.get(plotId), date]);
       if (mergedDate) index.set(plotId, mergedDate);
     }

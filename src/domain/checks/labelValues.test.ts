@@ -22,3 +22,21 @@ test('several crops take the longest interval', () => {
 test('one crop without an interval makes it unknown', () => {
   expect(findPhiDays({ product: null, registerProduct }, ['jabłoń', 'wiśnia'])).toBeNull();
 });
+
+describe('intervals that differ by threat', () => {
+  const uses = [
+    buildRegisterUse({ threat: 'owocówka jabłkóweczka', phiDays: 28 }),
+    buildRegisterUse({ threat: 'mszyce', phiDays: 14 }),
+    buildRegisterUse({ threat: 'bawełnica korówka', phiDays: null }),
+  ];
+
+  test.each([
+    ['mszyce', 14],
+    ['bawełnica korówka', null],
+    [null, null],
+  ])('the reason %p takes %p', (reason, expectedDays) => {
+    const sources = { product: null, registerProduct: buildRegisterProduct({ uses }), reason };
+
+    expect(findPhiDays(sources, ['jabłoń'])).toBe(expectedDays);
+  });
+});

@@ -1,6 +1,6 @@
 import { buildRegisterProduct, buildRegisterUse } from '@/test/registerFactories';
 
-import { listOfferedDoses, listOfferedThreats } from './registerUses';
+import { findApplicableUses, listOfferedThreats } from './registerUses';
 
 const product = buildRegisterProduct({
   uses: [
@@ -18,15 +18,19 @@ test('offers each threat of the crop once', () => {
   expect(listOfferedThreats(product, ['jabłoń'])).toEqual(['parch jabłoni', 'mączniak jabłoni']);
 });
 
-test('offers the doses of the crop, lowest first', () => {
-  expect(listOfferedDoses(product, ['jabłoń'], null)).toEqual([
-    { value: '150', unit: 'ml/ha' },
-    { value: '0.2', unit: 'l/ha' },
+function listApplicableThreats(threats, reason) {
+  const uses = threats.map((threat) => buildRegisterUse({ threat }));
+  return findApplicableUses(buildRegisterProduct({ uses }), 'jabłoń', reason).map(
+    ({ threat }) => threat,
+  );
+}
+
+test('a species that no use names takes the uses against its group', () => {
+  expect(listApplicableThreats(['mszyce', 'owocówka jabłkóweczka'], 'mszyca jabłoniowa')).toEqual([
+    'mszyce',
   ]);
 });
 
-test('narrows the offered doses by the reason', () => {
-  expect(listOfferedDoses(product, ['jabłoń'], 'mączniak jabłoni')).toEqual([
-    { value: '0.2', unit: 'l/ha' },
-  ]);
+test('a use that names no threat applies to every reason', () => {
+  expect(listApplicableThreats(['nicienie', 'mszyce', ''], 'nicienie')).toEqual(['nicienie', '']);
 });

@@ -1,14 +1,15 @@
-/** Selects the register's uses that apply to a crop and a threat, and what they offer. */
-import type { Decimal } from '@/src/core/decimal';
+/** Selects the register's uses that apply to a crop and a threat. */
 import { foldText } from '@/src/core/text';
 
 import { matchesRegisterCrop } from '../crops';
-import { normalizeDose } from '../doses';
 import type { RegisterProduct } from '../records';
 import { findThreatByName, splitThreatNames } from '../threats';
 
 export type RegisterUse = RegisterProduct['uses'][number];
 export type DoseLimit = RegisterUse['maxDoses'][number];
+
+/** The growing conditions that follow a use's crop in parentheses. */
+const CONDITIONS_PATTERN = / \(.*$/;
 
 // A product has up to several hundred uses, and the editor asks on every keystroke.
 const usesByProduct = new WeakMap<RegisterProduct, Map<string, RegisterUse[]>>();
@@ -17,7 +18,10 @@ export function findCropUses(product: RegisterProduct, crop: string): RegisterUs
   const usesByCrop = usesByProduct.get(product) ?? new Map<string, RegisterUse[]>();
   usesByProduct.set(product, usesByCrop);
   const uses =
-    usesByCrop.get(crop) ?? product.uses.filter((use) => matchesRegisterCrop(crop, use.crop));
+    usesByCrop.get(crop) ??
+    product.uses.filter((use) =>
+      matchesRegisterCrop(crop, use.crop.replace(CONDITIONS_PATTERN, '')),
+    );
   usesByCrop.set(crop, uses);
   return uses;
 }
@@ -27,7 +31,14 @@ function getThreatKey(name: string): string {
   return findThreatByName(name)?.id ?? foldText(name.trim());
 }
 
-/** Returns the uses for `crop` that name `reason`, or all uses for `crop` when none does. */
+function namesThreat(use: RegisterUse, threatKey: string | undefined): boolean {
+  return splitThreatNames(use.threat).some((name) => getThreatKey(name) === threatKey);
+}
+
+/**
+ * Returns the uses for `crop` that name `reason`, else those that name its group, such as aphids,
+ * else all. A use that names no threat applies to every reason.
+ */
 export function findApplicableUses(
   product: RegisterProduct,
   crop: string,
@@ -35,11 +46,12 @@ export function findApplicableUses(
 ): RegisterUse[] {
   const cropUses = findCropUses(product, crop);
   if (!reason) return cropUses;
-  const reasonKey = getThreatKey(reason);
-  const threatUses = cropUses.filter((use) =>
-    splitThreatNames(use.threat).some((name) => getThreatKey(name) === reasonKey),
+  const threatKey = [getThreatKey(reason), findThreatByName(reason)?.groupId].find((key) =>
+    cropUses.some((use) => namesThreat(use, key)),
   );
-  return threatUses.length > 0 ? threatUses : cropUses;
+  return threatKey
+    ? cropUses.filter((use) => use.threat === '' || namesThreat(use, threatKey))
+    : cropUses;
 }
 
 /** Lists the threats that `product` is registered against in any of `crops`, without repeats. */
@@ -48,20 +60,4 @@ export function listOfferedThreats(product: RegisterProduct, crops: readonly str
     .flatMap((crop) => findCropUses(product, crop))
     .flatMap((use) => splitThreatNames(use.threat));
   return [...new Map(names.map((name) => [getThreatKey(name), name])).values()];
-}
-
-/** Lists the distinct dose limits of the applicable uses, lowest first. */
-export function listOfferedDoses(
-  product: RegisterProduct,
-  crops: readonly string[],
-  reason: string | null,
-): DoseLimit[] {
-  const limits = crops
-    .flatMap((crop) => findApplicableUses(product, crop, reason))
-    .flatMap((use) => use.maxDoses);
-  const getValue = ({ value, unit }: DoseLimit): Decimal =>
-    normalizeDose({ dose: value, doseUnit: unit }).value;
-  return [...new Map(limits.map((limit) => [`${limit.value} ${limit.unit}`, limit])).values()].sort(
-    (first, second) => getValue(first).comparedTo(getValue(second)),
-  );
 }

@@ -3,6 +3,7 @@ import type { Day } from '@/src/core/dates';
 
 import { findPartitionIndex, getEntryDay } from '../entries';
 import type { Entry, MyProduct, Plot, ProductLine, TreatmentDetail } from '../records';
+import { isLineOfProduct } from './lineProducts';
 
 /** Bounds the look-back, so that its cost does not grow with the journal. */
 const MAX_SCANNED_ENTRY_COUNT = 500;
@@ -35,9 +36,7 @@ export function findLastProductUse(
   crops: readonly string[],
 ): ProductUse | null {
   const uses = recentEntries.flatMap(({ treatment }) => {
-    const line = treatment?.productLines.find(
-      ({ productRef }) => productRef === product.id || productRef === product.registerId,
-    );
+    const line = treatment?.productLines.find((item) => isLineOfProduct(item, product));
     return treatment && line ? { line, treatment } : [];
   });
   const cropUse = uses.find(({ treatment }) =>

@@ -1,15 +1,11 @@
 /** The copies of plot, product and contractor data that keep a done treatment's record fixed. */
 import { sumDecimals } from '@/src/core/decimal';
 
-import { listTreatedCrops } from '../checks/harvestDates';
-import { findPhiDays, findProductByRef, type LabelSources } from '../checks/labelValues';
+import { findPhiDays, type LabelSources } from '../checks/labelValues';
 import { removeCoveredQuarters } from '../ground';
 import type { Contractor, Entry, MyProduct, Plot, ProductLine, TreatedPlot } from '../records';
-
-export function createPlotSnapshot(plot: Plot): TreatedPlot {
-  const { id: plotId, areaHa, name, crop, eppoCode, parcelIds, aidFieldLabel } = plot;
-  return { plotId, areaHa, name, crop, eppoCode, parcelIds, aidFieldLabel };
-}
+import { findLineProduct } from './lineProducts';
+import { completeTreatment, createPlotSnapshot, listTreatedCrops } from './treatedPlots';
 
 /**
  * Returns snapshots of the ground in `plotIds`, without a quarter whose parent is also there. A
@@ -72,6 +68,7 @@ export function refreshLineSnapshot(
   const { product, registerProduct } = sources;
   return {
     ...line,
+    productRef: product?.id ?? line.productRef,
     productName: product?.name ?? line.productName,
     permitNo: product?.permitNo ?? registerProduct?.permitNo ?? line.permitNo,
     phiDays: findPhiDays(sources, crops) ?? line.phiDays,
@@ -91,7 +88,7 @@ export function refreshSnapshots(
 ): Entry {
   const { treatment } = entry;
   if (!treatment) return entry;
-  const treatedPlots = treatment.treatedPlots.map((snapshot) => {
+  const treatedPlots = completeTreatment(treatment, entry, plots).treatedPlots.map((snapshot) => {
     const plot = plots.find(({ id }) => id === snapshot.plotId);
     return plot ? { ...createPlotSnapshot(plot), areaHa: snapshot.areaHa } : snapshot;
   });
@@ -99,7 +96,7 @@ export function refreshSnapshots(
   const productLines = treatment.productLines.map((line) =>
     refreshLineSnapshot(
       line,
-      { product: findProductByRef(products, line.productRef), registerProduct: null },
+      { product: findLineProduct(products, line), registerProduct: null },
       crops,
     ),
   );

@@ -9,6 +9,8 @@ import { useFormatter } from '@/src/core/formatter';
 import { capitalizeText, joinDetails } from '@/src/core/text';
 import { getEntryWallClock } from '@/src/domain/entries';
 import type { Entry } from '@/src/domain/records';
+import { completeTreatment } from '@/src/domain/treatments/treatedPlots';
+import { usePlots } from '@/src/stores/records';
 
 import { EntryFacts } from './detail/EntryFacts';
 import { EntryPlots } from './detail/EntryPlots';
@@ -26,12 +28,20 @@ interface EntryContentProps {
 }
 
 /** Everything in an entry, read-only. */
-export function EntryContent({ entry, isCurrent = false, children }: EntryContentProps): ReactNode {
+export function EntryContent({
+  entry: storedEntry,
+  isCurrent = false,
+  children,
+}: EntryContentProps): ReactNode {
   const { t } = useTranslation();
   const { formatDay } = useFormatter();
+  const plots = usePlots();
+  const treatment =
+    storedEntry.treatment && completeTreatment(storedEntry.treatment, storedEntry, plots);
+  const entry = { ...storedEntry, treatment };
   const { title } = useEntryDescription(entry);
   const { day, time } = getEntryWallClock(entry);
-  const { type, treatment, notes } = entry;
+  const { type, notes } = entry;
   const notesCard = notes ? (
     <Card>
       <Text selectable>{notes}</Text>

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/src/components/Badge';
+import { useToday } from '@/src/components/useToday';
 import type { Entry } from '@/src/domain/records';
 
 import { getDisplayStatus, getEntryTone } from './entryAppearance';
@@ -14,13 +15,14 @@ const STATUS_ICONS = { done: Check, planned: Clock, overdue: ClockAlert, cancell
 
 export function EntryStatusBadge({ entry }: { entry: Entry }): ReactNode {
   const { t } = useTranslation();
-  const status = getDisplayStatus(entry);
+  const today = useToday();
+  const status = getDisplayStatus(entry, today);
   if (entry.type === 'note' && status === 'done') return null;
   return (
     <Badge
       label={t(`entries.statuses.${entry.type}.${status}`)}
       icon={STATUS_ICONS[status]}
-      tone={getEntryTone(entry)}
+      tone={getEntryTone(entry, today)}
     />
   );
 }

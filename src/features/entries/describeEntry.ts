@@ -13,6 +13,7 @@ import {
 import { convertFromHectares } from '@/src/domain/ground';
 import type { AreaUnit, Entry, Plot, TreatmentDetail } from '@/src/domain/records';
 import { findThreatById, findThreatByName, getThreatName } from '@/src/domain/threats';
+import { completeTreatment } from '@/src/domain/treatments/treatedPlots';
 
 export interface DescriptionContext {
   plots: readonly Plot[];
@@ -107,7 +108,8 @@ function getNoteTitle(notes: string): string {
 /** Returns the two lines that name an entry in lists, dialogs, reminders and the widget. */
 export function describeEntry(entry: Entry, context: DescriptionContext): EntryDescription {
   const { treatment, fieldWork, harvest, plotIds, notes } = entry;
-  if (treatment) return describeTreatment(treatment, context);
+  if (treatment)
+    return describeTreatment(completeTreatment(treatment, entry, context.plots), context);
 
   const { plots, language } = context;
   const t = i18n.getFixedT(language);

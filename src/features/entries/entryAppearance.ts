@@ -5,9 +5,9 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 
 import type { IconComponent } from '@/src/components/Icon';
-import { getToday } from '@/src/core/dates';
+import type { Day } from '@/src/core/dates';
 import type { Tone } from '@/src/core/theme/tokens';
-import { getEntryDay } from '@/src/domain/entries';
+import { isOverdue } from '@/src/domain/filters';
 import type { Entry, EntryStatus, EntryType } from '@/src/domain/records';
 
 export type DisplayStatus = EntryStatus | 'overdue';
@@ -26,16 +26,16 @@ const STATUS_TONES: Record<DisplayStatus, Tone> = {
   cancelled: 'neutral',
 };
 
-export function getDisplayStatus(entry: Entry): DisplayStatus {
-  return entry.status === 'planned' && getEntryDay(entry) < getToday() ? 'overdue' : entry.status;
+export function getDisplayStatus(entry: Entry, today: Day): DisplayStatus {
+  return isOverdue(entry, today) ? 'overdue' : entry.status;
 }
 
 export function getEntryIcon(entry: Entry): IconComponent {
   return entry.treatment?.kind === 'fertilising' ? Sprout : ENTRY_TYPE_ICONS[entry.type];
 }
 
-export function getEntryTone(entry: Entry): Tone {
+export function getEntryTone(entry: Entry, today: Day): Tone {
   return entry.type === 'note' && entry.status === 'done'
     ? 'neutral'
-    : STATUS_TONES[getDisplayStatus(entry)];
+    : STATUS_TONES[getDisplayStatus(entry, today)];
 }

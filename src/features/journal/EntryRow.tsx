@@ -37,6 +37,7 @@ export function EntryRow({ entry, isMarkDoneShown = false }: EntryRowProps): Rea
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const { title, subtitle } = useEntryDescription(entry);
+  const today = useToday();
   const isUnsent = useIsUnsent(entry.id);
   const isPlanned = entry.status === 'planned';
   const isCancelled = entry.status === 'cancelled';
@@ -48,7 +49,7 @@ export function EntryRow({ entry, isMarkDoneShown = false }: EntryRowProps): Rea
         onPress={() => router.push({ pathname: '/entries/[id]', params: { id: entry.id } })}
       >
         {fontScale <= MAX_FONT_SCALE_WITH_ICON && (
-          <IconTile icon={getEntryIcon(entry)} tone={getEntryTone(entry)} />
+          <IconTile icon={getEntryIcon(entry)} tone={getEntryTone(entry, today)} />
         )}
         <View style={styles.content}>
           <View style={styles.titleLine}>

@@ -4,23 +4,21 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/src/components/Notice';
 import { useToday } from '@/src/components/useToday';
-import type { Day } from '@/src/core/dates';
+import type { WallClock } from '@/src/core/dates';
 import { useFormatter } from '@/src/core/formatter';
 import { checkHarvest, type HarvestDate } from '@/src/domain/checks/harvestDates';
 
 import { usePlotHarvestDate } from '../usePlotHarvestDate';
 
-/** Checks a harvest on `day` against the plot's treatments. Renders nothing for an unsprayed plot. */
+/** Checks a harvest against the plot's earlier treatments. Renders nothing for an unsprayed plot. */
 export function PlotHarvestNotice({
   plotId,
   day,
-}: {
-  plotId: string | undefined;
-  day: Day;
-}): ReactNode {
+  time,
+}: WallClock & { plotId: string | undefined }): ReactNode {
   const { t } = useTranslation();
   const { formatDay } = useFormatter();
-  const harvestDate = usePlotHarvestDate(plotId, day);
+  const harvestDate = usePlotHarvestDate(plotId, day, time);
   if (!harvestDate) return null;
   const check = checkHarvest(harvestDate, day);
   if (check.status === 'ok')

@@ -2,36 +2,46 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/src/components/Notice';
+import { useToday } from '@/src/components/useToday';
 import { useFormatter } from '@/src/core/formatter';
+import type { CropCheck } from '@/src/domain/checks/checkCrop';
 import type { DoseCheck } from '@/src/domain/checks/checkDose';
 import type { PermitCheck } from '@/src/domain/checks/checkPermit';
 import { formatCropName } from '@/src/domain/crops';
 
 import type { LineChecks } from './useLineChecks';
 
+const MAX_LISTED_CROP_COUNT = 3;
+
 function PermitNotice({ check }: { check: PermitCheck }): ReactNode {
   const { t } = useTranslation();
   const { formatDay } = useFormatter();
+  const today = useToday();
   if (check.status !== 'warning') return null;
   switch (check.cause) {
     case 'gracePeriod':
       return (
         <Notice
           tone="warning"
-          message={t('checks.permit.gracePeriod', {
-            permitExpiry: formatDay(check.permitExpiry, 'numeric'),
-            useByDate: formatDay(check.useByDate, 'numeric'),
-          })}
+          message={t(
+            `checks.permit.${check.permitExpiry < today ? 'gracePeriod' : 'laterGracePeriod'}`,
+            {
+              permitExpiry: formatDay(check.permitExpiry, 'numeric'),
+              useByDate: formatDay(check.useByDate, 'numeric'),
+            },
+          )}
         />
       );
-    case 'expired':
+    case 'expired': {
+      const key = check.lastUseDay < today ? 'expired' : 'laterExpired';
       return (
         <Notice
           tone="danger"
-          title={t('checks.permit.expiredTitle')}
-          message={t('checks.permit.expired', { day: formatDay(check.lastUseDay, 'numeric') })}
+          title={t(`checks.permit.${key}Title`)}
+          message={t(`checks.permit.${key}`, { day: formatDay(check.lastUseDay, 'numeric') })}
         />
       );
+    }
     case 'withdrawn':
       return (
         <Notice
@@ -41,6 +51,24 @@ function PermitNotice({ check }: { check: PermitCheck }): ReactNode {
         />
       );
   }
+}
+
+function CropNotice({ check }: { check: CropCheck }): ReactNode {
+  const { t } = useTranslation();
+  const { language } = useFormatter();
+  if (check.status === 'ok') return null;
+  if (check.status === 'unknown') {
+    const crops = check.registerCrops.slice(0, MAX_LISTED_CROP_COUNT).join(', ');
+    return crops ? <Notice message={t('checks.crop.uncertain', { crops })} /> : null;
+  }
+  const crops = check.crops.map((name) => formatCropName(name, language).toLowerCase()).join(', ');
+  return (
+    <Notice
+      tone="warning"
+      title={t('checks.crop.title')}
+      message={t('checks.crop.message', { crops })}
+    />
+  );
 }
 
 function DoseNotice({ check }: { check: DoseCheck }): ReactNode {
@@ -79,22 +107,11 @@ function DoseNotice({ check }: { check: DoseCheck }): ReactNode {
 /** The four label warnings of one product line. None of them blocks a save. */
 export function LineCheckNotices({ checks }: { checks: LineChecks }): ReactNode {
   const { t } = useTranslation();
-  const { language } = useFormatter();
   const { permit, crop, dose, applications } = checks;
   return (
     <>
       {permit && <PermitNotice check={permit} />}
-      {crop?.status === 'warning' && (
-        <Notice
-          tone="warning"
-          title={t('checks.crop.title')}
-          message={t('checks.crop.message', {
-            crops: crop.crops
-              .map((name) => formatCropName(name, language).toLowerCase())
-              .join(', '),
-          })}
-        />
-      )}
+      {crop && <CropNotice check={crop} />}
       {dose && <DoseNotice check={dose} />}
       {applications.status === 'warning' && (
         <Notice

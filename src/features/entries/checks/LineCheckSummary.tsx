@@ -48,8 +48,8 @@ function StatusLine({
 export function LineCheckSummary({ checks }: { checks: LineChecks }): ReactNode {
   const { t } = useTranslation();
   const { formatDay } = useFormatter();
-  const { product, registerProduct, isRegisterLoading } = checks;
-  if (product?.kind !== 'ppp' || isRegisterLoading) return null;
+  const { product, registerProduct, isProtectionProduct, isRegisterLoading } = checks;
+  if (!isProtectionProduct || isRegisterLoading) return null;
   return (
     <View style={styles.summary}>
       <StatusLine checks={checks} status="ok" />
@@ -57,7 +57,7 @@ export function LineCheckSummary({ checks }: { checks: LineChecks }): ReactNode 
       <Text variant="caption" color="textSecondary">
         {registerProduct
           ? t('checks.edition', { day: formatDay(registerProduct.editionDate, 'numeric') })
-          : t(product.registerId ? 'checks.registerUnavailable' : 'checks.notInRegister')}
+          : t(product && !product.registerId ? 'checks.notLinked' : 'checks.registerUnavailable')}
       </Text>
     </View>
   );

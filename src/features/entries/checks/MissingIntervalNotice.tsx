@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,11 +8,8 @@ import { findLabelValue } from '@/src/domain/checks/labelValues';
 import { formatCropName } from '@/src/domain/crops';
 import { LabelValuesSheet } from '@/src/features/products/LabelValuesSheet';
 
+import { openLabel } from './openLabel';
 import type { LineChecks } from './useLineChecks';
-
-export function openLabel(registerId: string): void {
-  router.push({ pathname: '/register/[id]/label', params: { id: registerId } });
-}
 
 /** Invites the user to type the interval for the first of `crops` that has none. */
 export function MissingIntervalNotice({
@@ -26,28 +22,29 @@ export function MissingIntervalNotice({
   const { t } = useTranslation();
   const { language } = useFormatter();
   const [editedCrop, setEditedCrop] = useState<string | null>(null);
-  const { product, isRegisterLoading } = checks;
-  if (product?.kind !== 'ppp' || isRegisterLoading) return null;
-  const { registerId } = product;
+  const { product, registerId, isProtectionProduct, isRegisterLoading } = checks;
+  if (!isProtectionProduct || isRegisterLoading) return null;
   const crop = crops.find((name) => findLabelValue(checks, name, 'phiDays') === null);
   const labelActions = registerId
     ? [{ label: t('checks.interval.openLabel'), onPress: () => openLabel(registerId) }]
     : [];
+  // The interval is stored with a My product.
+  const typeActions =
+    product && crop
+      ? [{ label: t('checks.interval.type'), onPress: () => setEditedCrop(crop) }]
+      : [];
   return (
     <>
       {crop && (
         <Notice
           icon={Hourglass}
-          message={t('checks.interval.missing', {
+          message={t(product ? 'checks.interval.missing' : 'checks.interval.unknown', {
             crop: formatCropName(crop, language).toLowerCase(),
           })}
-          actions={[
-            { label: t('checks.interval.type'), onPress: () => setEditedCrop(crop) },
-            ...labelActions,
-          ]}
+          actions={[...typeActions, ...labelActions]}
         />
       )}
-      {editedCrop && (
+      {editedCrop && product && (
         <LabelValuesSheet
           isOpen
           product={product}

@@ -8,31 +8,30 @@ import {
 import { checkCrop, type CropCheck } from '@/src/domain/checks/checkCrop';
 import { checkDose, type DoseCheck } from '@/src/domain/checks/checkDose';
 import { checkPermit, type PermitCheck } from '@/src/domain/checks/checkPermit';
-import { listTreatedCrops } from '@/src/domain/checks/harvestDates';
-import { findProductByRef, type LabelSources } from '@/src/domain/checks/labelValues';
+import type { LabelSources } from '@/src/domain/checks/labelValues';
 import { getEntriesInRange } from '@/src/domain/entries';
-import type { ProductLine, TreatedPlot } from '@/src/domain/records';
-import { useRegisterProduct } from '@/src/features/products/useRegisterProduct';
+import type { MyProduct, ProductLine, TreatmentDetail } from '@/src/domain/records';
+import { findLineProduct, isLineOfProduct } from '@/src/domain/treatments/lineProducts';
 import { useEntries, useMyProducts, usePlots } from '@/src/stores/records';
 
+import { useLineRegisterProduct, type LineRegisterProduct } from './useLineRegisterProduct';
+
 /** The treatment around a checked product line. */
-export interface CheckContext {
+export interface CheckContext extends Pick<TreatmentDetail, 'kind' | 'useType' | 'treatedPlots'> {
   entryId: string;
   day: Day;
-  treatedPlots: TreatedPlot[];
+  /** The crops that the crop and dose checks cover. */
+  crops: readonly string[];
   waterLHa: string | null;
-  /** True when a done treatment is only viewed: later applications then do not count against it. */
+  /** True for a treatment that is stored as done: later applications do not count against it. */
   isRecorded: boolean;
 }
 
 /** `dose` is null while the typed text is not a number. */
-export type CheckedLine = Pick<
-  ProductLine,
-  'productRef' | 'productName' | 'doseUnit' | 'reason'
-> & { dose: string | null };
+export type CheckedLine = Omit<ProductLine, 'dose'> & { dose: string | null };
 
-export interface LineChecks extends LabelSources {
-  isRegisterLoading: boolean;
+export interface LineChecks extends LabelSources, LineRegisterProduct {
+  isProtectionProduct: boolean;
   /** Null without register data, and for `crop` and `dose` also while their input is missing. */
   permit: PermitCheck | null;
   crop: CropCheck | null;
@@ -40,59 +39,56 @@ export interface LineChecks extends LabelSources {
   applications: ApplicationsCheck;
 }
 
-/** Takes only primitives, so that React Compiler keeps the index between keystrokes. */
+/** Takes only stable values, so that React Compiler keeps the index between keystrokes. */
 function useApplicationIndex(
   fromDay: Day,
   toDay: Day,
-  productId: string,
-  registerId: string | null,
+  productRef: string,
+  product: MyProduct | null,
   entryId: string,
 ): ApplicationIndex {
   const entries = useEntries();
   return indexApplications(
     getEntriesInRange(entries, fromDay, toDay),
-    registerId ? [productId, registerId] : [productId],
+    (line) => (product ? isLineOfProduct(line, product) : line.productRef === productRef),
     entryId,
   );
 }
 
 export function useLineChecks(line: CheckedLine, context: CheckContext): LineChecks {
-  const { entryId, day, treatedPlots, waterLHa, isRecorded } = context;
+  const { entryId, day, kind, useType, treatedPlots, crops, waterLHa, isRecorded } = context;
   const year = getYear(day);
   const plots = usePlots();
-  const products = useMyProducts();
-  const product = findProductByRef(products, line.productRef);
-  const registerId = product?.registerId ?? null;
-  const { data: registerProduct = null, isLoading } = useRegisterProduct(registerId);
+  const product = findLineProduct(useMyProducts(), line);
+  const register = useLineRegisterProduct(line, product);
   const applicationIndex = useApplicationIndex(
     `${year}-01-01`,
     isRecorded ? day : `${year}-12-31`,
-    product?.id ?? line.productRef,
-    registerId,
+    line.productRef,
+    product,
     entryId,
   );
-  const crops = listTreatedCrops({ treatedPlots });
+  const { registerProduct } = register;
+  const reason = line.reason ?? null;
+  const sources = { product, registerProduct, reason };
   const canCheckUses = registerProduct && crops.length > 0;
   return {
-    product,
-    registerProduct,
-    isRegisterLoading: isLoading,
+    ...register,
+    ...sources,
+    isProtectionProduct: product
+      ? product.kind === 'ppp'
+      : registerProduct !== null || kind === 'protection',
     permit: registerProduct && checkPermit(registerProduct, day),
-    crop: canCheckUses ? checkCrop(registerProduct, crops) : null,
+    crop: canCheckUses ? checkCrop(registerProduct, crops, useType) : null,
     dose:
       canCheckUses && line.dose
         ? checkDose(registerProduct, {
             dose: { ...line, dose: line.dose },
             waterLHa,
             crops,
-            reason: line.reason ?? null,
+            reason,
           })
         : null,
-    applications: checkApplications(
-      { product, registerProduct },
-      treatedPlots,
-      plots,
-      applicationIndex,
-    ),
+    applications: checkApplications(sources, treatedPlots, plots, applicationIndex),
   };
 }

@@ -1,6 +1,6 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
-import { getToday } from '@/src/core/dates';
+import { getToday, MINUTE_MS } from '@/src/core/dates';
 import { getEntryDay } from '@/src/domain/entries';
 import { getRecords } from '@/src/stores/records';
 import { pressControl } from '@/test/entryScreens';
@@ -44,6 +44,21 @@ test('shows the day on which the entry was made, in any device zone', async () =
   await openDetail({ ...doneSpray, date: '2026-12-31T23:30:00.000Z', utcOffsetMinutes: 60 });
 
   expect(screen.getByText('Piątek, 1 stycznia 2027 · 00:30')).toBeOnTheScreen();
+});
+
+test('lists the current plots of a treatment saved without snapshots', async () => {
+  await openDetail(buildTreatment([plot], { treatedPlots: [] }));
+
+  expect(screen.getByRole('button', { name: /Sad za domem/ })).toBeOnTheScreen();
+});
+
+test('shows a plan as overdue once its day has passed', async () => {
+  await openDetail({ ...overduePlan, date: '2090-05-14T06:00:00.000Z' });
+
+  jest.setSystemTime(new Date('2090-05-15T06:00:00.000Z'));
+  await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
+
+  expect(screen.getByText('Zaległy')).toBeOnTheScreen();
 });
 
 test('duplicates a treatment as a plan without its weather', async () => {

@@ -7,7 +7,7 @@ import { Button, IconButton } from '@/src/components/Button';
 import { goBack } from '@/src/components/layout/navigation';
 import { Screen } from '@/src/components/layout/Screen';
 import { showToast } from '@/src/components/overlays/Toast';
-import { getEntryDay } from '@/src/domain/entries';
+import { getEntryWallClock } from '@/src/domain/entries';
 import type { Entry } from '@/src/domain/records';
 import { StockShortageNotice } from '@/src/features/purchases/StockShortageNotice';
 import { deleteRecord, useRecord } from '@/src/stores/records';
@@ -51,7 +51,7 @@ export function EntryDetailScreen(): ReactNode {
       <EntryContent entry={entry} isCurrent>
         {isPlanned && entry.treatment && <StockShortageNotice entry={entry} />}
         {entry.harvest && entry.status !== 'cancelled' && (
-          <PlotHarvestNotice plotId={entry.plotIds[0]} day={getEntryDay(entry)} />
+          <PlotHarvestNotice plotId={entry.plotIds[0]} {...getEntryWallClock(entry)} />
         )}
       </EntryContent>
       <EntryActions entry={entry} onDelete={deleteEntry} />

@@ -7,12 +7,12 @@ import { ValueRow } from '@/src/components/ValueRow';
 import { useFormatter } from '@/src/core/formatter';
 import { joinDetails } from '@/src/core/text';
 import { describeBbchStage } from '@/src/domain/bbch/scales';
-import { listTreatedCrops } from '@/src/domain/checks/harvestDates';
 import { formatCropName } from '@/src/domain/crops';
 import { getTreatmentExtent } from '@/src/domain/doses';
 import type { Entry, TreatmentDetail } from '@/src/domain/records';
 import { getReminderWallClock } from '@/src/domain/reminders';
 import { findThreatById, getThreatName } from '@/src/domain/threats';
+import { listTreatedCrops } from '@/src/domain/treatments/treatedPlots';
 import { useRecord } from '@/src/stores/records';
 
 import { WindNotice } from '../checks/WindNotice';

@@ -11,7 +11,7 @@ import { useFormatter } from '@/src/core/formatter';
 import { joinDetails } from '@/src/core/text';
 import { formatCropName } from '@/src/domain/crops';
 import type { Entry } from '@/src/domain/records';
-import { createPlotSnapshot } from '@/src/domain/treatments/snapshots';
+import { createPlotSnapshot } from '@/src/domain/treatments/treatedPlots';
 import { usePlots } from '@/src/stores/records';
 
 import { formatArea } from '../describeEntry';

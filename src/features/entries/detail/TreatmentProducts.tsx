@@ -7,11 +7,13 @@ import { Text } from '@/src/components/Text';
 import { ValueRow } from '@/src/components/ValueRow';
 import { useFormatter } from '@/src/core/formatter';
 import { joinDetails } from '@/src/core/text';
-import { getTreatmentHarvestDate, listTreatedCrops } from '@/src/domain/checks/harvestDates';
+import { getTreatmentHarvestDate } from '@/src/domain/checks/harvestDates';
 import { getTreatmentExtent } from '@/src/domain/doses';
 import { getEntryDay } from '@/src/domain/entries';
 import type { Entry, ProductLine, TreatmentDetail } from '@/src/domain/records';
-import { useMyProducts } from '@/src/stores/records';
+import { findThreatById } from '@/src/domain/threats';
+import { listCoveredCrops, listTreatedCrops } from '@/src/domain/treatments/treatedPlots';
+import { useMyProducts, usePlots } from '@/src/stores/records';
 
 import { TreatmentHarvestNotice } from '../checks/HarvestNotices';
 import { LineCheckNotices } from '../checks/LineCheckNotices';
@@ -53,14 +55,25 @@ export function TreatmentProducts({
   const { t } = useTranslation();
   const { formatQuantity, language } = useFormatter();
   const products = useMyProducts();
-  const { productLines, treatedPlots, waterLHa = null } = treatment;
+  const plots = usePlots();
+  const { kind, useType, treatedPlots, waterLHa = null } = treatment;
+  const threatName = findThreatById(treatment.threatId)?.name;
+  const productLines = treatment.productLines.map((line) => ({
+    ...line,
+    reason: line.reason ?? threatName,
+  }));
+  const isRecorded = entry.status === 'done';
   const extent = getTreatmentExtent(treatment);
   const checkContext = {
     entryId: entry.id,
     day: getEntryDay(entry),
+    kind,
+    useType,
     treatedPlots,
+    // A plot's quarters may have been replanted since a done treatment.
+    crops: isRecorded ? listTreatedCrops(treatment) : listCoveredCrops(treatedPlots, plots),
     waterLHa,
-    isRecorded: entry.status === 'done',
+    isRecorded,
   };
 
   return (

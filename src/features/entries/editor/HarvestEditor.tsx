@@ -52,7 +52,7 @@ export function HarvestEditor(props: EntryEditorProps): ReactNode {
       harvest: { crop: output.crop, quantity: output.quantity, unit: output.unit },
     }),
   });
-  const { plotIds, day, crop, unit } = form.values;
+  const { plotIds, day, time, crop, unit } = form.values;
 
   function changePlot(newPlotIds: string[]): void {
     form.setValues({ plotIds: newPlotIds, crop: findRecord('plots', newPlotIds[0])?.crop ?? crop });
@@ -67,7 +67,7 @@ export function HarvestEditor(props: EntryEditorProps): ReactNode {
         error={form.getError('plotIds')}
         onChange={changePlot}
       >
-        <PlotHarvestNotice plotId={plotIds[0]} day={day} />
+        <PlotHarvestNotice plotId={plotIds[0]} day={day} time={time} />
       </PlotChips>
       <CropField
         label={t('entries.fields.crop')}

@@ -54,13 +54,16 @@ export function PlotChips({
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [isAdding, setIsAdding] = useState(false);
   // The chips keep their order while they are toggled.
-  const [initialIds] = useState(selectedIds);
+  const [initialIds] = useState(selectedIds.slice(0, MAX_CHIP_COUNT));
 
   const recentIds = sortPlotsByRecentUse(
     plots.filter(({ archived }) => !archived),
     recentEntries,
   ).map(({ id }) => id);
-  const suggestedIds = [...new Set([...initialIds, ...recentIds])].slice(0, SUGGESTED_PLOT_COUNT);
+  const suggestedIds = [...new Set([...initialIds, ...recentIds])].slice(
+    0,
+    Math.max(initialIds.length, SUGGESTED_PLOT_COUNT),
+  );
   const chipIds = [...new Set([...suggestedIds, ...selectedIds])];
   const remainingCount = chipIds.length - MAX_CHIP_COUNT;
 
@@ -73,7 +76,7 @@ export function PlotChips({
     <Column gap="sm">
       <View style={styles.header}>
         <SectionLabel title={title} />
-        {action ? <View style={styles.action}>{action}</View> : null}
+        {action}
       </View>
       <Field label={title} isLabelHidden error={error}>
         <ChipRow>
@@ -138,8 +141,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    columnGap: SPACING.md,
     justifyContent: 'space-between',
   },
-  // The touch target overlaps the gaps around the title, so that the button does not move the chips.
-  action: { marginTop: -SPACING.lg - 6, marginBottom: -SPACING.sm },
 });

@@ -4,7 +4,6 @@ import { parseISO } from 'date-fns/parseISO';
 import { MAX_DAY, MIN_DAY } from '@/src/components/form/dateTimeInputProps';
 import type { Day, WallClock } from '@/src/core/dates';
 import { createId } from '@/src/core/ids';
-import { findProductByRef } from '@/src/domain/checks/labelValues';
 import type { Draft, Entry, EntryType, ProductLine } from '@/src/domain/records';
 import {
   createBlankDraft,
@@ -13,6 +12,7 @@ import {
   ENTRY_TYPES,
   repeatEntry,
 } from '@/src/domain/treatments/drafts';
+import { findLineProduct } from '@/src/domain/treatments/lineProducts';
 import {
   findLastProductUse,
   findLastSpray,
@@ -63,7 +63,7 @@ function prefillTreatment(
   const plotIds = prefill?.plotIds ?? draft.plotIds;
   const crops = context.plots.filter(({ id }) => plotIds.includes(id)).map(({ crop }) => crop);
   const productLines = (prefill?.productLines ?? []).map((line): ProductLine => {
-    const product = findProductByRef(context.products, line.productRef);
+    const product = findLineProduct(context.products, line);
     const reason = product && findLastProductUse(recentEntries, product, crops)?.line.reason;
     return {
       ...line,
@@ -75,9 +75,7 @@ function prefillTreatment(
   });
   const isFertilising =
     productLines.length > 0 &&
-    productLines.every(
-      ({ productRef }) => findProductByRef(context.products, productRef)?.kind === 'fertiliser',
-    );
+    productLines.every((line) => findLineProduct(context.products, line)?.kind === 'fertiliser');
   return {
     ...draft,
     plotIds,

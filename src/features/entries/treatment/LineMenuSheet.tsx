@@ -12,12 +12,13 @@ import { useFormatter } from '@/src/core/formatter';
 import { formatCropName } from '@/src/domain/crops';
 import type { MyProduct } from '@/src/domain/records';
 
-import { openLabel } from '../checks/MissingIntervalNotice';
+import { openLabel } from '../checks/openLabel';
 
 interface LineMenuSheetProps {
   isOpen: boolean;
   title: string;
   product: MyProduct | null;
+  registerId: string | null;
   crops: readonly string[];
   onChangeReason: () => void;
   onEditLabelValues: (crop: string) => void;
@@ -29,6 +30,7 @@ export function LineMenuSheet({
   isOpen,
   title,
   product,
+  registerId,
   crops,
   onChangeReason,
   onEditLabelValues,
@@ -37,7 +39,6 @@ export function LineMenuSheet({
 }: LineMenuSheetProps): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormatter();
-  const registerId = product?.registerId;
   return (
     <Sheet isOpen={isOpen} title={title} onClose={onClose}>
       <RowCard>

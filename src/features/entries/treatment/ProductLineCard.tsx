@@ -12,9 +12,11 @@ import { Text } from '@/src/components/Text';
 import { useFormatter } from '@/src/core/formatter';
 import { joinDetails } from '@/src/core/text';
 import { SPACING } from '@/src/core/theme/tokens';
-import { listTreatedCrops } from '@/src/domain/checks/harvestDates';
-import { listOfferedDoses, listOfferedThreats } from '@/src/domain/checks/registerUses';
+import { listOfferedDoses } from '@/src/domain/checks/checkDose';
+import { listOfferedThreats } from '@/src/domain/checks/registerUses';
 import { DOSE_UNITS, type TreatmentExtent } from '@/src/domain/doses';
+import type { ProductLine } from '@/src/domain/records';
+import { listTreatedCrops } from '@/src/domain/treatments/treatedPlots';
 import { LabelValuesSheet } from '@/src/features/products/LabelValuesSheet';
 import { ThreatPickerSheet } from '@/src/features/threats/ThreatPickerSheet';
 
@@ -28,7 +30,8 @@ import { DoseOffers, ReasonOffers } from './LineOffers';
 import { parsePositiveInput, type LineValues } from './treatmentValues';
 
 interface ProductLineCardProps {
-  line: LineValues;
+  /** `dose` holds the typed text. */
+  line: ProductLine;
   doseBinding: TextBinding;
   extent: TreatmentExtent;
   checkContext: CheckContext;
@@ -54,7 +57,7 @@ export function ProductLineCard({
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
   const dose = parsePositiveInput(line.dose);
   const checks = useLineChecks({ ...line, dose }, checkContext);
-  const { product, registerProduct } = checks;
+  const { product, registerProduct, registerId } = checks;
   const crops = listTreatedCrops(checkContext);
   const offeredThreats = registerProduct ? listOfferedThreats(registerProduct, crops) : [];
   const totalText = dose && formatTotalAmount({ ...line, dose }, extent, language);
@@ -76,7 +79,7 @@ export function ProductLineCard({
           />
         </View>
       </View>
-      {!line.reason && product?.kind === 'ppp' && !checks.isRegisterLoading && (
+      {!line.reason && checks.isProtectionProduct && !checks.isRegisterLoading && (
         <ReasonOffers
           names={offeredThreats}
           onPick={(reason) => onChange({ reason })}
@@ -111,7 +114,10 @@ export function ProductLineCard({
       </View>
       {line.dose === '' && registerProduct && (
         <DoseOffers
-          limits={listOfferedDoses(registerProduct, crops, line.reason)}
+          limits={listOfferedDoses(registerProduct, {
+            ...checkContext,
+            reason: line.reason ?? null,
+          })}
           onPick={({ value, unit }) => onChange({ dose: formatInput(value), doseUnit: unit })}
         />
       )}
@@ -123,6 +129,7 @@ export function ProductLineCard({
         isOpen={openSheet?.name === 'menu'}
         title={line.productName}
         product={product}
+        registerId={registerId}
         crops={crops}
         onChangeReason={() => setOpenSheet({ name: 'reason' })}
         onEditLabelValues={(crop) => setOpenSheet({ name: 'labelValues', crop })}

@@ -8,9 +8,9 @@ import { Field } from '@/src/components/form/Field';
 import type { EditorForm } from '@/src/components/form/useEditorForm';
 import { Section } from '@/src/components/layout/Section';
 import { useFormatter } from '@/src/core/formatter';
-import { listTreatedCrops } from '@/src/domain/checks/harvestDates';
 import type { TreatmentExtent } from '@/src/domain/doses';
-import type { Draft, Entry, MyProduct } from '@/src/domain/records';
+import type { Draft, Entry, MyProduct, ProductLine } from '@/src/domain/records';
+import { isLineOfProduct } from '@/src/domain/treatments/lineProducts';
 import {
   findLastProductUse,
   sortProductsByRecentUse,
@@ -27,8 +27,8 @@ import type { TreatmentValues } from './treatmentValues';
 interface ProductLinesSectionProps {
   form: EditorForm<TreatmentValues>;
   draft: Draft<Entry>;
-  /** Per line, the pre-harvest interval that a save would store. */
-  intervals: readonly (number | null)[];
+  /** The form's lines as a save would store them. */
+  storedLines: readonly ProductLine[];
   extent: TreatmentExtent;
   checkContext: CheckContext;
 }
@@ -38,7 +38,7 @@ const SUGGESTED_PRODUCT_COUNT = 6;
 export function ProductLinesSection({
   form,
   draft,
-  intervals,
+  storedLines,
   extent,
   checkContext,
 }: ProductLinesSectionProps): ReactNode {
@@ -48,10 +48,10 @@ export function ProductLinesSection({
   const recentEntries = useRecentEntries();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { values } = form;
-  const { productLines, kind, threatName } = values;
+  const { productLines } = values;
 
-  const isInTank = ({ id, registerId }: MyProduct): boolean =>
-    productLines.some(({ productRef }) => productRef === id || productRef === registerId);
+  const isInTank = (product: MyProduct): boolean =>
+    productLines.some((line) => isLineOfProduct(line, product));
   const suggestedProducts = sortProductsByRecentUse(products, recentEntries)
     .filter((product) => !isInTank(product))
     .slice(0, SUGGESTED_PRODUCT_COUNT);
@@ -71,7 +71,7 @@ export function ProductLinesSection({
 
   function addProduct(product: MyProduct): void {
     if (isInTank(product)) return;
-    const lastUse = findLastProductUse(recentEntries, product, listTreatedCrops(checkContext));
+    const lastUse = findLastProductUse(recentEntries, product, checkContext.crops);
     form.setValues({
       ...addLine(values, product, lastUse, formatter),
       ...getWaterChanges(product, lastUse?.treatment.waterLHa),
@@ -80,14 +80,10 @@ export function ProductLinesSection({
 
   return (
     <Section title={t('entries.fields.products')}>
-      {productLines.map((line, index) => (
+      {storedLines.map((line, index) => (
         <ProductLineCard
           key={line.id}
-          line={{
-            ...line,
-            phiDays: intervals[index] ?? null,
-            reason: line.reason ?? (kind === 'protection' ? threatName : null),
-          }}
+          line={line}
           doseBinding={form.bindText(`productLines.${index}.dose`)}
           extent={extent}
           checkContext={checkContext}

@@ -10,26 +10,25 @@ import { Touchable } from '@/src/components/Touchable';
 import { Decimal, sumDecimals } from '@/src/core/decimal';
 import { useFormatter } from '@/src/core/formatter';
 import { joinDetails } from '@/src/core/text';
-import { SIZES, SPACING } from '@/src/core/theme/tokens';
+import { SPACING } from '@/src/core/theme/tokens';
 import { convertFromHectares } from '@/src/domain/ground';
-import type { TreatedPlot } from '@/src/domain/records';
+import type { AreaUnit, TreatedPlot } from '@/src/domain/records';
 import { mergeTreatedPlots } from '@/src/domain/treatments/snapshots';
 import { findRecord, useRecord } from '@/src/stores/records';
 
 import { formatArea } from '../describeEntry';
 import { PlotChips } from '../editor/PlotChips';
-import { useEntrySettings } from '../useEntrySettings';
 import type { TreatmentValues } from './treatmentValues';
 
 interface TreatedAreaFieldProps {
   treatedPlot: TreatedPlot;
+  areaUnit: AreaUnit;
   form: EditorForm<TreatmentValues>;
 }
 
-function TreatedAreaField({ treatedPlot, form }: TreatedAreaFieldProps): ReactNode {
+function TreatedAreaField({ treatedPlot, areaUnit, form }: TreatedAreaFieldProps): ReactNode {
   const { t } = useTranslation();
   const { formatInput, language } = useFormatter();
-  const { areaUnit } = useEntrySettings();
   const { plotId, name, areaHa } = treatedPlot;
   const wholeAreaHa = useRecord('plots', plotId)?.areaHa ?? areaHa;
   const hintKey = new Decimal(areaHa).gt(wholeAreaHa) ? 'aboveWholeArea' : 'wholeArea';
@@ -49,12 +48,16 @@ function TreatedAreaField({ treatedPlot, form }: TreatedAreaFieldProps): ReactNo
 interface TreatedPlotsSectionProps {
   form: EditorForm<TreatmentValues>;
   treatedPlots: TreatedPlot[];
+  areaUnit: AreaUnit;
 }
 
-export function TreatedPlotsSection({ form, treatedPlots }: TreatedPlotsSectionProps): ReactNode {
+export function TreatedPlotsSection({
+  form,
+  treatedPlots,
+  areaUnit,
+}: TreatedPlotsSectionProps): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormatter();
-  const { areaUnit } = useEntrySettings();
   const { plotIds, treatedAreas } = form.values;
   const [areAreasShown, setAreAreasShown] = useState(Object.keys(treatedAreas).length > 0);
   const mergedPlots = mergeTreatedPlots(treatedPlots);
@@ -99,7 +102,12 @@ export function TreatedPlotsSection({ form, treatedPlots }: TreatedPlotsSectionP
       {hasPlots && areAreasShown && (
         <FieldRow minWidth={140}>
           {mergedPlots.map((treatedPlot) => (
-            <TreatedAreaField key={treatedPlot.plotId} treatedPlot={treatedPlot} form={form} />
+            <TreatedAreaField
+              key={treatedPlot.plotId}
+              treatedPlot={treatedPlot}
+              areaUnit={areaUnit}
+              form={form}
+            />
           ))}
         </FieldRow>
       )}
@@ -108,9 +116,11 @@ export function TreatedPlotsSection({ form, treatedPlots }: TreatedPlotsSectionP
 }
 
 const styles = StyleSheet.create({
+  // The margins cancel the padding, so that the touch target adds no height at any text size.
   action: {
-    minHeight: SIZES.touchTarget,
-    paddingBottom: SPACING.sm - 1,
-    justifyContent: 'flex-end',
+    paddingTop: SPACING.lg + SPACING.xs,
+    marginTop: -SPACING.lg - SPACING.xs,
+    paddingBottom: SPACING.sm,
+    marginBottom: -SPACING.sm,
   },
 });

@@ -6,9 +6,11 @@ import { PickerField } from '@/src/components/form/PickerField';
 import { SegmentsField } from '@/src/components/form/SelectField';
 import { DecimalField, TextField } from '@/src/components/form/TextField';
 import type { EditorForm } from '@/src/components/form/useEditorForm';
+import { Notice } from '@/src/components/Notice';
 import { useFormatter } from '@/src/core/formatter';
 import { joinDetails } from '@/src/core/text';
 import type { TreatmentExtent } from '@/src/domain/doses';
+import type { AreaUnit } from '@/src/domain/records';
 import { ContractorField } from '@/src/features/contractors/ContractorField';
 import { ThreatPickerSheet } from '@/src/features/threats/ThreatPickerSheet';
 import { WeatherFields } from '@/src/features/weather/WeatherFields';
@@ -53,6 +55,7 @@ function ThreatField({ form }: { form: EditorForm<TreatmentValues> }): ReactNode
 interface TreatmentDetailFieldsProps {
   form: EditorForm<TreatmentValues>;
   crops: readonly string[];
+  areaUnit: AreaUnit;
   extent: TreatmentExtent;
   entryInstant: string;
   /** Names the contractor when its record has been deleted. */
@@ -63,6 +66,7 @@ interface TreatmentDetailFieldsProps {
 export function TreatmentDetailFields({
   form,
   crops,
+  areaUnit,
   extent,
   entryInstant,
   storedContractorName,
@@ -73,6 +77,7 @@ export function TreatmentDetailFields({
   const { kind, useType, bbchStage, temperature, wind, sprayer, contractorId, notes } = form.values;
   const contractor = useRecord('contractors', contractorId);
   const isOutdoors = useType !== 'closedSpace' && useType !== 'seed';
+  const hasPermitNo = form.values.productLines.some(({ permitNo }) => permitNo);
   const totalWater = formatTotalWater(extent, language);
 
   return (
@@ -81,7 +86,10 @@ export function TreatmentDetailFields({
         label={t('entries.fields.water')}
         placeholder={t('entries.placeholders.water')}
         unit="l/ha"
-        hint={totalWater ? `${t('entries.fields.totalWater')}: ${totalWater}` : undefined}
+        hint={joinDetails([
+          totalWater && `${t('entries.fields.totalWater')}: ${totalWater}`,
+          areaUnit === 'a' && t('entries.editor.waterPerAre'),
+        ])}
         {...form.bindText('waterLHa')}
       />
       <WeatherFields
@@ -100,6 +108,9 @@ export function TreatmentDetailFields({
         value={kind}
         onChange={(value) => form.setValue('kind', value)}
       />
+      {isProfessional && kind === 'fertilising' && hasPermitNo && (
+        <Notice tone="warning" message={t('entries.editor.outsideRecord')} />
+      )}
       {kind === 'protection' && <ThreatField form={form} />}
       {isProfessional && (
         <BbchField

@@ -1,11 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { useFormatter } from '@/src/core/formatter';
 import { joinDetails } from '@/src/core/text';
-import { getTreatmentHarvestDate, listTreatedCrops } from '@/src/domain/checks/harvestDates';
+import { getTreatmentHarvestDate } from '@/src/domain/checks/harvestDates';
 import { getTreatmentExtent } from '@/src/domain/doses';
 import type { RegisterProduct } from '@/src/domain/records';
+import { listCoveredCrops, listTreatedCrops } from '@/src/domain/treatments/treatedPlots';
 import { getProductQueryKey } from '@/src/features/products/register/registerQueries';
 import { useContractors, useMyProducts, usePlots } from '@/src/stores/records';
 
@@ -29,7 +30,8 @@ import { getTreatmentValues, parsePositiveInput, treatmentSchema } from './treat
 export function TreatmentEditor(props: EntryEditorProps): ReactNode {
   const { draft, original } = props;
   const formatter = useFormatter();
-  const { areaUnit } = useEntrySettings();
+  // Fixed at mount: a unit change synced from another device must not reinterpret the typed areas.
+  const [areaUnit] = useState(useEntrySettings().areaUnit);
   const plots = usePlots();
   const products = useMyProducts();
   const contractors = useContractors();
@@ -55,6 +57,7 @@ export function TreatmentEditor(props: EntryEditorProps): ReactNode {
   const entryDate = resolveEntryDate(draft, values);
   const treatedPlots = buildTreatedPlots({ status, plotIds, treatedAreas }, context);
   const crops = listTreatedCrops({ treatedPlots });
+  const isRecorded = original?.status === 'done' && status === 'done';
   const waterLHa = parsePositiveInput(values.waterLHa);
   const extent = getTreatmentExtent({
     treatedPlots,
@@ -83,24 +86,28 @@ export function TreatmentEditor(props: EntryEditorProps): ReactNode {
 
   return (
     <EntryEditorScreen {...props} form={form} summary={original ? undefined : rememberedValues}>
-      <TreatedPlotsSection form={form} treatedPlots={treatedPlots} />
+      <TreatedPlotsSection form={form} treatedPlots={treatedPlots} areaUnit={areaUnit} />
       <ProductLinesSection
         form={form}
         draft={draft}
-        intervals={productLines.map(({ phiDays }) => phiDays ?? null)}
+        storedLines={productLines}
         extent={extent}
         checkContext={{
           entryId: draft.id,
           day: values.day,
+          kind: values.kind,
+          useType: values.useType,
           treatedPlots,
+          crops: isRecorded ? crops : listCoveredCrops(treatedPlots, plots),
           waterLHa,
-          isRecorded: false,
+          isRecorded,
         }}
       />
       <TreatmentHarvestNotice harvestDate={harvestDate} />
       <TreatmentDetailFields
         form={form}
         crops={crops}
+        areaUnit={areaUnit}
         extent={extent}
         entryInstant={entryDate.date}
         storedContractorName={original?.treatment?.contractorName ?? null}

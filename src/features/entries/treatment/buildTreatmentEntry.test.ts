@@ -159,3 +159,30 @@ test("a line without a reason takes the entry's threat", () => {
     editTreatment(draft, { threatName: 'przerzedzanie' }).treatment.productLines[0].reason,
   ).toBe('przerzedzanie');
 });
+
+test("changing a done line's reason takes the register's interval for the new threat", () => {
+  const line = buildProductLine({ reason: 'mszyce', phiDays: 14 });
+  const uses = [
+    buildRegisterUse({ threat: 'mszyce', phiDays: 14 }),
+    buildRegisterUse({ phiDays: 28 }),
+  ];
+
+  const entry = editTreatment(
+    buildTreatment([plot], { productLines: [line] }),
+    { productLines: [{ ...line, reason: 'parch jabłoni' }] },
+    {
+      products: [{ ...product, registerId: 'r-100' }],
+      findRegisterProduct: () => buildRegisterProduct({ uses }),
+    },
+  );
+
+  expect(entry.treatment.productLines[0].phiDays).toBe(28);
+});
+
+test('editing a treatment without plot snapshots keeps its interval', () => {
+  const productLines = [buildProductLine({ phiDays: 14 })];
+
+  const entry = editTreatment(buildTreatment([plot], { treatedPlots: [], productLines }));
+
+  expect(entry.treatment.productLines[0].phiDays).toBe(14);
+});

@@ -1,6 +1,5 @@
 /** Turns the Treatment editor's values into an entry, with its snapshots. */
-import { listTreatedCrops } from '@/src/domain/checks/harvestDates';
-import { findPhiDays, findProductByRef } from '@/src/domain/checks/labelValues';
+import { findPhiDays } from '@/src/domain/checks/labelValues';
 import { convertToHectares } from '@/src/domain/ground';
 import type {
   AreaUnit,
@@ -13,12 +12,14 @@ import type {
   TreatmentDetail,
 } from '@/src/domain/records';
 import { findThreatByName } from '@/src/domain/threats';
+import { findLineProduct, getLineRegisterId } from '@/src/domain/treatments/lineProducts';
 import {
   applyTreatedAreas,
   refreshLineSnapshot,
   resolveTreatedPlots,
   type CurrentRecords,
 } from '@/src/domain/treatments/snapshots';
+import { completeTreatment, listTreatedCrops } from '@/src/domain/treatments/treatedPlots';
 
 import { applyEntryValues } from '../editor/entryValues';
 import { parsePositiveInput, type TreatmentOutput } from './treatmentValues';
@@ -34,6 +35,10 @@ interface PlotSelection {
   status: EntryStatus;
   plotIds: string[];
   treatedAreas: Record<string, string | null>;
+}
+
+interface LineSelection extends Pick<TreatmentOutput, 'status' | 'kind' | 'threatName'> {
+  productLines: readonly ProductLine[];
 }
 
 /** Returns the stored detail while it is a record of done work, whose snapshots an edit must keep. */
@@ -62,26 +67,35 @@ export function buildTreatedPlots(
   );
 }
 
+/** Returns the lines as a save stores them: with their snapshots, and the entry's threat as the default reason. */
 export function buildProductLines(
-  { status, productLines }: { status: EntryStatus; productLines: readonly ProductLine[] },
+  { status, kind, threatName, productLines }: LineSelection,
   crops: readonly string[],
-  { original, products, findRegisterProduct }: TreatmentContext,
+  { original, plots, products, findRegisterProduct }: TreatmentContext,
 ): ProductLine[] {
   const keptTreatment = getKeptTreatment(original, status);
-  const storedCrops = original?.treatment ? listTreatedCrops(original.treatment) : [];
-  // A stored interval belongs to the crops that it was stored for.
+  const defaultReason = kind === 'protection' ? threatName : null;
+  const storedCrops = original?.treatment
+    ? listTreatedCrops(completeTreatment(original.treatment, original, plots))
+    : [];
+  // A stored interval belongs to the crops and the reason that it was stored for.
   const areCropsUnchanged =
     crops.length === storedCrops.length && crops.every((crop) => storedCrops.includes(crop));
   return productLines.map((line) => {
-    const product = findProductByRef(products, line.productRef);
+    const product = findLineProduct(products, line);
+    const registerId = getLineRegisterId(line, product);
+    const reason = line.reason ?? defaultReason;
     const sources = {
       product,
-      registerProduct: product?.registerId ? findRegisterProduct(product.registerId) : null,
+      registerProduct: registerId ? findRegisterProduct(registerId) : null,
+      reason,
     };
-    const phiDays = areCropsUnchanged ? line.phiDays : null;
+    const storedReason = original?.treatment?.productLines.find(({ id }) => id === line.id)?.reason;
+    const isReasonChanged = Boolean(product && storedReason) && storedReason !== reason;
+    const phiDays = areCropsUnchanged && !isReasonChanged ? line.phiDays : null;
     return keptTreatment?.productLines.some(({ id }) => id === line.id)
-      ? { ...line, phiDays: phiDays ?? findPhiDays(sources, crops) }
-      : refreshLineSnapshot({ ...line, phiDays }, sources, crops);
+      ? { ...line, reason, phiDays: phiDays ?? findPhiDays(sources, crops) }
+      : refreshLineSnapshot({ ...line, reason, phiDays }, sources, crops);
   });
 }
 
@@ -108,7 +122,6 @@ export function buildTreatmentEntry(
 ): Draft<Entry> {
   const { kind, useType, bbchStage, waterLHa, sprayer, treatedQuantity, temperature } = output;
   const treatedPlots = buildTreatedPlots(output, context);
-  const defaultReason = kind === 'protection' ? output.threatName : null;
   return {
     ...applyEntryValues(context.draft, output),
     temperatureC: temperature,
@@ -125,9 +138,7 @@ export function buildTreatmentEntry(
       windMs: output.wind,
       threatId: getThreatId(output),
       contractorName: getContractorName(output, context),
-      productLines: buildProductLines(output, listTreatedCrops({ treatedPlots }), context).map(
-        (line) => ({ ...line, reason: line.reason ?? defaultReason }),
-      ),
+      productLines: buildProductLines(output, listTreatedCrops({ treatedPlots }), context),
     },
   };
 }

@@ -3,19 +3,25 @@ export const checks = {
   permit: {
     gracePeriod:
       'The permit expired on {{permitExpiry}}, but stock may be used up until {{useByDate}}.',
+    laterGracePeriod:
+      'The permit expires on {{permitExpiry}}, before this treatment, but stock may be used up until {{useByDate}}.',
     expiredTitle: 'This product may no longer be used.',
     expired: 'Its permit has expired, and the last day of use was {{day}}.',
+    laterExpiredTitle: 'The permit expires before this treatment.',
+    laterExpired: 'The register allows this product until {{day}}.',
     withdrawnTitle: 'This product has left the register.',
     withdrawn: 'Check whether it may still be used.',
   },
   crop: {
     title: 'Not registered for this crop.',
     message: 'The register does not list: {{crops}}.',
+    uncertain: 'The register lists: {{crops}}. Check on the label whether that covers your crop.',
   },
   dose: {
     title: 'Dose above the register’s.',
     message: '{{crop}}: at most {{limit}}.',
     noLimit: 'The dose could not be compared with the register.',
+    otherMeasure: 'The register gives the dose in another unit. Check the unit that you chose.',
     noWaterRate: 'Type the water rate to compare the dose with the register.',
     severalLimits: 'The register gives several doses. Check which one applies here.',
     showText: 'Show the register’s text',
@@ -24,21 +30,21 @@ export const checks = {
   applications: {
     title: 'Too many applications this season.',
     message:
-      '{{plotName}}: this is application {{applicationCount}}, and the limit is {{maxApplications}}.',
+      '{{plotName}}: {{applicationCount}} including this one, and the limit is {{maxApplications}}.',
     withinLimit: 'application\u00a0{{applicationCount}}\u00a0of\u00a0{{maxApplications}}',
   },
   passed: 'Passed: {{subjects}}',
   unknown: 'Not checked: {{subjects}}',
   subjects: { permit: 'permit', crop: 'crop', dose: 'dose', applications: 'application limit' },
-  notInRegister: 'Not from the register: its permit, crop and dose are not checked.',
-  registerUnavailable:
-    'No register data on this device: the permit, crop and dose have not been checked.',
+  notLinked: 'Added by hand: its permit, crop and dose are not checked.',
+  registerUnavailable: 'No register data: the permit, crop and dose have not been checked.',
   wind: {
     title: 'Too much wind.',
     message: 'Outdoor spraying is allowed in wind of up to {{limit}}.',
   },
   interval: {
     missing: 'Pre-harvest interval unknown ({{crop}}). Type it once to get harvest dates.',
+    unknown: 'Pre-harvest interval unknown ({{crop}}).',
     type: 'Type the interval',
     openLabel: 'Label',
   },

@@ -45,6 +45,9 @@ export const entries = {
     },
     trialLimit:
       'Your free entries are used up. Keep this screen open, and this entry will be saved once you subscribe.',
+    waterPerAre: '1 l per are is 100 l/ha',
+    outsideRecord:
+      'Fertilising is left out of the statutory record, but the tank holds a plant protection product. Choose “Protection”.',
     doneInFuture: 'That day is still to come. If this is a plan, change the status.',
   },
   fields: {

@@ -64,6 +64,9 @@ export const entries = {
     },
     trialLimit:
       'Darmowe wpisy wykorzystane. Ten wpis zapisze się po wykupieniu abonamentu, jeśli nie zamkniesz tego ekranu.',
+    waterPerAre: '1 l na ar to 100 l/ha',
+    outsideRecord:
+      'Nawożenie nie trafia do ewidencji, a w zbiorniku jest środek ochrony roślin. Wybierz „Ochrona”.',
     doneInFuture: 'Ten dzień jeszcze nie nadszedł. Jeśli to plan, zmień status.',
   },
   fields: {
