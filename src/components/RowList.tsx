@@ -6,59 +6,46 @@ import { SPACING } from '@/src/core/theme/tokens';
 
 import { RowCardSlice } from './Card';
 import { SectionLabel } from './layout/Section';
-
-export interface RowSection<Row> {
-  /** Unique among the sections of one list. */
-  title?: string;
-  rows: readonly Row[];
-}
+import { buildRowListItems, type RowListItem, type RowSection } from './rowListItems';
 
 interface RowListProps<Row> {
-  /** A section without rows is left out. */
   sections: readonly RowSection<Row>[];
   getRowKey: (row: Row) => string;
   renderRow: (row: Row) => ReactNode;
   header?: ReactNode;
+  /** Shown instead of the rows when every section is empty. */
+  empty?: ReactElement | null;
   footer?: ReactNode;
   /** The list scrolls to its top when this changes, typically with the search text. */
-  scrollResetKey?: string;
+  scrollResetKey?: unknown;
   bottomPadding?: number;
   refreshControl?: ReactElement<RefreshControlProps>;
+  onEndReached?: () => void;
 }
 
-type ListItem<Row> =
-  | { type: 'title'; key: string; title: string }
-  | { type: 'row'; key: string; row: Row; isFirst: boolean; isLast: boolean };
-
-function buildItems<Row>(
-  { title, rows }: RowSection<Row>,
-  getRowKey: (row: Row) => string,
-): ListItem<Row>[] {
-  const rowItems = rows.map((row, index): ListItem<Row> => ({
-    type: 'row',
-    key: `${title}/${getRowKey(row)}`,
-    row,
-    isFirst: index === 0,
-    isLast: index === rows.length - 1,
-  }));
-  return title && rows.length > 0 ? [{ type: 'title', key: title, title }, ...rowItems] : rowItems;
-}
-
-/** A virtualised list that draws each section as a RowCard. */
+/**
+ * A virtualised list that draws each section as a RowCard. It fills a Screen or a Sheet with
+ * `isScrollable={false}`.
+ */
 export function RowList<Row>({
   sections,
   getRowKey,
   renderRow,
   header,
+  empty,
   footer,
   scrollResetKey,
-  bottomPadding = SPACING.xl,
+  bottomPadding = SPACING.md,
   refreshControl,
+  onEndReached,
 }: RowListProps<Row>): ReactNode {
-  const listRef = useRef<FlashListRef<ListItem<Row>>>(null);
-  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [scrollResetKey]);
+  const listRef = useRef<FlashListRef<RowListItem<Row>>>(null);
 
-  function renderItem({ item }: { item: ListItem<Row> }): ReactElement {
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [scrollResetKey]);
+
+  function renderItem({ item }: { item: RowListItem<Row> }): ReactElement {
     if (item.type === 'title') {
       return (
         <View style={styles.title}>
@@ -78,29 +65,29 @@ export function RowList<Row>({
   return (
     <FlashList
       ref={listRef}
-      data={sections.flatMap((section) => buildItems(section, getRowKey))}
+      data={buildRowListItems(sections, getRowKey)}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       renderItem={renderItem}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={2}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListEmptyComponent={empty}
       ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
+      // Anchoring would push a newly saved record out of view above the first row.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       // On the web any scroll counts as a drag, including the reset after each keystroke.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       refreshControl={refreshControl}
-      contentContainerStyle={{
-        paddingHorizontal: SPACING.lg,
-        paddingTop: SPACING.xs,
-        paddingBottom: bottomPadding,
-      }}
+      contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom: bottomPadding }}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: SPACING.md, gap: SPACING.md },
-  title: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
-  lastRow: { paddingBottom: SPACING.lg },
+  header: { paddingBottom: SPACING.sm, gap: SPACING.sm },
+  title: { paddingVertical: SPACING.sm },
+  lastRow: { paddingBottom: SPACING.md },
   footer: { gap: SPACING.lg },
 });

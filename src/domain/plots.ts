@@ -43,11 +43,11 @@ export function buildPlotTree(plots: readonly Plot[]): PlotNode[] {
     .map((plot) => ({ plot, quarters: rootIds.has(plot.id) ? getQuarters(plot.id, plots) : [] }));
 }
 
-export function flattenPlotTree(nodes: readonly PlotNode[]): PlotListItem[] {
-  return nodes.flatMap((node) => [
+export function listPlotRows(node: PlotNode): PlotListItem[] {
+  return [
     { ...node, isNested: false },
     ...node.quarters.map((plot) => ({ plot, quarters: [], isNested: true })),
-  ]);
+  ];
 }
 
 export function getPlotWithQuarters(plot: Plot, plots: readonly Plot[]): Plot[] {

@@ -6,15 +6,15 @@ import { Button } from '@/src/components/Button';
 import { RowCard } from '@/src/components/Card';
 import { FloatingButton } from '@/src/components/FloatingButton';
 import { Screen } from '@/src/components/layout/Screen';
-import { Column } from '@/src/components/layout/Section';
+import { Column, SectionLabel } from '@/src/components/layout/Section';
 import { ListRow } from '@/src/components/ListRow';
 import { SkeletonRows } from '@/src/components/states/SkeletonRows';
 import { useToday } from '@/src/components/useToday';
 import type { Day } from '@/src/core/dates';
 import { getEntriesInRange } from '@/src/domain/entries';
 import { EntryTypeSheet } from '@/src/features/entries/EntryTypeSheet';
-import { DayLabel } from '@/src/features/journal/DayLabel';
 import { EntryRow } from '@/src/features/journal/EntryRow';
+import { useDayTitle } from '@/src/features/journal/useDayTitle';
 import { SyncIndicator } from '@/src/features/sync/SyncIndicator';
 import { useSyncRefreshControl } from '@/src/features/sync/useSyncRefreshControl';
 import { useEntries } from '@/src/stores/records';
@@ -25,6 +25,7 @@ import { MonthGrid } from './MonthGrid';
 export function CalendarScreen(): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
+  const formatDayTitle = useDayTitle();
   const refreshControl = useSyncRefreshControl();
   // Null follows today across midnight.
   const [pickedDay, setPickedDay] = useState<Day | null>(null);
@@ -57,7 +58,7 @@ export function CalendarScreen(): ReactNode {
     >
       <MonthGrid selectedDay={selectedDay} onSelectDay={setPickedDay} />
       <Column gap="sm">
-        <DayLabel day={selectedDay} />
+        <SectionLabel title={formatDayTitle(selectedDay)} />
         <DayEntries day={selectedDay} isPast={selectedDay < today} />
       </Column>
       <EntryTypeSheet

@@ -7,19 +7,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, IconButton } from '@/src/components/Button';
-import { CardList } from '@/src/components/CardList';
 import { Screen } from '@/src/components/layout/Screen';
 import { ListRow } from '@/src/components/ListRow';
+import { RowList } from '@/src/components/RowList';
 import { EmptyState } from '@/src/components/states/EmptyState';
+import { SkeletonRows } from '@/src/components/states/SkeletonRows';
 import { SPACING } from '@/src/core/theme/tokens';
 import type { Contractor } from '@/src/domain/records';
 import { useContractors } from '@/src/stores/records';
+import { useAreRecordsComplete } from '@/src/stores/syncStatus';
 
 import { callPhoneNumber } from './callPhoneNumber';
 
 export function ContractorsScreen(): ReactNode {
   const { t } = useTranslation();
   const contractors = useContractors();
+  const areRecordsComplete = useAreRecordsComplete();
   const hasContractors = contractors.length > 0;
   return (
     <Screen
@@ -33,13 +36,15 @@ export function ContractorsScreen(): ReactNode {
         />
       }
     >
-      {hasContractors ? (
-        <CardList
-          items={contractors}
-          getKey={({ id }) => id}
+      {hasContractors && (
+        <RowList
+          sections={[{ rows: contractors }]}
+          getRowKey={({ id }) => id}
           renderRow={(contractor) => <ContractorRow contractor={contractor} />}
         />
-      ) : (
+      )}
+      {!hasContractors && !areRecordsComplete && <SkeletonRows />}
+      {!hasContractors && areRecordsComplete && (
         <EmptyState
           illustration="sprayer"
           title={t('contractors.empty.title')}

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Column } from '@/src/components/layout/Section';
 import { Text } from '@/src/components/Text';
-import { SPACING } from '@/src/core/theme/tokens';
 import type { Entry } from '@/src/domain/records';
 
 import { EntryList } from './EntryList';
@@ -42,11 +41,7 @@ export function EntryHistory({
     <EntryList
       entries={entries}
       header={header}
-      empty={
-        <Text color="textSecondary" style={styles.emptyMessage}>
-          {emptyMessage}
-        </Text>
-      }
+      empty={<Text color="textSecondary">{emptyMessage}</Text>}
     />
   );
 }
@@ -58,5 +53,4 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     justifyContent: 'space-between',
   },
-  emptyMessage: { paddingTop: SPACING.sm },
 });

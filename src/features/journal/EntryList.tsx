@@ -1,26 +1,30 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type RefreshControlProps } from 'react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Clock from 'lucide-react-native/icons/clock';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { RefreshControlProps } from 'react-native';
 
-import { RowCardSlice } from '@/src/components/Card';
+import { RowList } from '@/src/components/RowList';
 import { SkeletonRows } from '@/src/components/states/SkeletonRows';
 import { useToday } from '@/src/components/useToday';
-import { SPACING } from '@/src/core/theme/tokens';
 import { isOverdue } from '@/src/domain/filters';
 import type { Entry } from '@/src/domain/records';
 import { useAreRecordsComplete } from '@/src/stores/syncStatus';
 
-import { DayLabel } from './DayLabel';
-import { buildEntryListItems, type EntryListItem } from './entryListItems';
 import { EntryRow } from './EntryRow';
+import { countLaterEntries, groupEntriesByDay } from './entrySections';
+import { PlansButton } from './PlansButton';
+import { useDayTitle } from './useDayTitle';
 
 interface EntryListProps {
   /** Sorted by `compareEntries`. */
   entries: readonly Entry[];
-  header?: ReactElement | null;
+  header: ReactNode;
   empty: ReactElement;
-  /** A new value returns the list to its top. */
-  resetKey?: unknown;
+  /** False lists every future entry, as the results of a search must. */
+  isCollapsible?: boolean;
+  scrollResetKey?: unknown;
   bottomPadding?: number;
   refreshControl?: ReactElement<RefreshControlProps>;
 }
@@ -28,65 +32,57 @@ interface EntryListProps {
 /** FlashList keeps a layout per item, so it gets a window that grows as the user scrolls. */
 const WINDOW_STEP = 100;
 
-/** Entries grouped by day. It fills a Screen with `isScrollable={false}`. */
+/** Entries grouped by day. Later plans are collapsed, so that today is on the first screen. */
 export function EntryList({
   entries,
   header,
   empty,
-  resetKey,
-  bottomPadding = SPACING.xl,
-  refreshControl,
+  isCollapsible = true,
+  ...listProps
 }: EntryListProps): ReactNode {
+  const { scrollResetKey } = listProps;
+  const { t } = useTranslation();
   const today = useToday();
+  const formatDayTitle = useDayTitle();
   const areRecordsComplete = useAreRecordsComplete();
-  const listRef = useRef<FlashListRef<EntryListItem>>(null);
-  const [listWindow, setListWindow] = useState({ resetKey, size: WINDOW_STEP });
-  const windowSize = listWindow.resetKey === resetKey ? listWindow.size : WINDOW_STEP;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [listWindow, setListWindow] = useState({ scrollResetKey, size: WINDOW_STEP });
+  const windowSize = listWindow.scrollResetKey === scrollResetKey ? listWindow.size : WINDOW_STEP;
+  const laterCount = isCollapsible ? countLaterEntries(entries, today) : 0;
+  const startIndex = isExpanded ? 0 : laterCount;
+  const endIndex = startIndex + windowSize;
 
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [resetKey]);
-
-  function renderItem({ item, index }: { item: EntryListItem; index: number }): ReactElement {
-    if (item.kind === 'day') {
-      return (
-        <View style={[styles.dayLabel, index === 0 && styles.firstDayLabel]}>
-          <DayLabel day={item.day} />
-        </View>
-      );
-    }
-    return (
-      <RowCardSlice isFirst={item.isFirstOfDay} isLast={item.isLastOfDay}>
-        <EntryRow entry={item.entry} isMarkDoneShown={isOverdue(item.entry, today)} />
-      </RowCardSlice>
-    );
+  function growWindow(): void {
+    if (endIndex < entries.length)
+      setListWindow({ scrollResetKey, size: windowSize + WINDOW_STEP });
   }
 
   return (
-    <FlashList
-      ref={listRef}
-      data={buildEntryListItems(entries, windowSize)}
-      keyExtractor={({ key }) => key}
-      getItemType={({ kind }) => kind}
-      renderItem={renderItem}
-      onEndReached={() => {
-        if (windowSize < entries.length)
-          setListWindow({ resetKey, size: windowSize + WINDOW_STEP });
-      }}
-      onEndReachedThreshold={2}
-      ListHeaderComponent={header}
-      ListEmptyComponent={areRecordsComplete ? empty : <SkeletonRows />}
-      refreshControl={refreshControl}
-      // Anchoring would push a newly saved entry out of view above the first row.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom: bottomPadding }}
+    <RowList
+      {...listProps}
+      sections={groupEntriesByDay(entries.slice(startIndex, endIndex)).map(({ day, rows }) => ({
+        title: formatDayTitle(day),
+        rows,
+      }))}
+      getRowKey={(entry) => entry.id}
+      renderRow={(entry) => <EntryRow entry={entry} isMarkDoneShown={isOverdue(entry, today)} />}
+      onEndReached={growWindow}
+      header={
+        <>
+          {header}
+          {laterCount > 0 && (
+            <PlansButton
+              tone="planned"
+              icon={Clock}
+              label={t('journal.laterPlans', { count: laterCount })}
+              trailingIcon={isExpanded ? ChevronUp : ChevronDown}
+              isExpanded={isExpanded}
+              onPress={() => setIsExpanded(!isExpanded)}
+            />
+          )}
+        </>
+      }
+      empty={areRecordsComplete ? empty : <SkeletonRows />}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  dayLabel: { paddingTop: SPACING.lg + SPACING.xs, paddingBottom: SPACING.sm },
-  firstDayLabel: { paddingTop: SPACING.md },
-});

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RowCard } from '@/src/components/Card';
-import { CardList } from '@/src/components/CardList';
 import { SearchField } from '@/src/components/form/SearchField';
 import { OptionRow } from '@/src/components/ListRow';
 import { Sheet } from '@/src/components/overlays/Sheet';
+import { RowList } from '@/src/components/RowList';
 import { EmptyState } from '@/src/components/states/EmptyState';
 import { Text } from '@/src/components/Text';
 import { matchesQuery } from '@/src/core/text';
@@ -84,10 +84,10 @@ export function FacetSheet({
       onClose={onClose}
     >
       {isLongList && (
-        <CardList
-          items={options.filter(({ label }) => matchesQuery(label, query))}
-          getKey={({ key }) => key}
-          resetKey={query}
+        <RowList
+          sections={[{ rows: options.filter(({ label }) => matchesQuery(label, query)) }]}
+          getRowKey={({ key }) => key}
+          scrollResetKey={query}
           renderRow={renderOption}
           empty={<EmptyState illustration="search" title={t('journal.noResults.title')} />}
         />

@@ -84,3 +84,39 @@ test('mounts a bounded number of rows for 2,000 entries', async () => {
 
   expect(screen.getAllByText('Lustracja').length).toBeLessThan(40);
 });
+
+describe('with many future plans', () => {
+  const entries = [0, 1, 7, 14, 21, 28].map((dayCount) =>
+    buildEntry({
+      status: 'planned',
+      notes: `Lustracja +${dayCount}`,
+      ...toEntryDate({ day: addDays(getToday(), dayCount), time: '08:00' }),
+    }),
+  );
+
+  function listTitles() {
+    return screen.getAllByText(/^Lustracja/).map(({ props }) => props.children);
+  }
+
+  test('lists only the nearest two above today', async () => {
+    await renderApp({ records: { entries } });
+
+    expect(listTitles()).toEqual(['Lustracja +7', 'Lustracja +1', 'Lustracja +0']);
+  });
+
+  test('lists the later ones on request', async () => {
+    await renderApp({ records: { entries } });
+
+    pressButton('3 późniejsze plany');
+
+    expect(screen.getByText('Lustracja +28')).toBeOnTheScreen();
+  });
+
+  test('a search lists the later ones too', async () => {
+    await renderApp({ records: { entries } });
+
+    searchJournal('lustracja');
+
+    expect(screen.getByText('Lustracja +28')).toBeOnTheScreen();
+  });
+});

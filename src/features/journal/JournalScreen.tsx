@@ -11,7 +11,6 @@ import { Button, IconButton } from '@/src/components/Button';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/src/components/FloatingButton';
 import { SearchField } from '@/src/components/form/SearchField';
 import { Screen } from '@/src/components/layout/Screen';
-import { Column } from '@/src/components/layout/Section';
 import { EmptyState } from '@/src/components/states/EmptyState';
 import { SPACING } from '@/src/core/theme/tokens';
 import { EMPTY_FILTER, isFilterActive, type EntryFilter } from '@/src/domain/filters';
@@ -80,11 +79,11 @@ export function JournalScreen(): ReactNode {
     </>
   );
   const notices = (
-    <Column gap="sm">
+    <>
       <FirstSyncProgress />
       {isUnfiltered && <NotificationsDeniedBanner />}
       {isUnfiltered && <OverdueNotice onPress={() => changeFilter({ isOverdueOnly: true })} />}
-    </Column>
+    </>
   );
   const emptyState = hasEntries ? (
     <EmptyState
@@ -129,7 +128,8 @@ export function JournalScreen(): ReactNode {
     >
       <EntryList
         entries={entries}
-        resetKey={appliedFilter}
+        isCollapsible={isUnfiltered}
+        scrollResetKey={appliedFilter}
         header={notices}
         empty={emptyState}
         bottomPadding={FLOATING_BUTTON_CLEARANCE}

@@ -4,7 +4,7 @@ import type { Language } from '@/src/core/language';
 import { compareText, joinDetails } from '@/src/core/text';
 import { findCrop, formatCropName, getCropKey } from '@/src/domain/crops';
 import { ENTRY_TYPES, listCropOptions, listProductOptions } from '@/src/domain/filters';
-import { buildPlotTree, flattenPlotTree } from '@/src/domain/plots';
+import { buildPlotTree, listPlotRows } from '@/src/domain/plots';
 import type { Entry, EntryType, MyProduct, Plot } from '@/src/domain/records';
 import { ENTRY_TYPE_ICONS } from '@/src/features/entries/entryAppearance';
 import { getCropIcon } from '@/src/features/plots/plotAppearance';
@@ -60,11 +60,13 @@ export function listFacetOptions(
         }))
         .sort(compareLabels);
     case 'plotIds':
-      return flattenPlotTree(buildPlotTree(plots)).map(({ plot, isNested }) => ({
-        key: plot.id,
-        label: joinDetails([plot.name, plot.archived && t('plots.archive.badge')]),
-        isNested,
-      }));
+      return buildPlotTree(plots)
+        .flatMap(listPlotRows)
+        .map(({ plot, isNested }) => ({
+          key: plot.id,
+          label: joinDetails([plot.name, plot.archived && t('plots.archive.badge')]),
+          isNested,
+        }));
   }
 }
 

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CardList } from '@/src/components/CardList';
 import { Screen } from '@/src/components/layout/Screen';
 import { ListRow } from '@/src/components/ListRow';
+import { RowList } from '@/src/components/RowList';
 import { EmptyState } from '@/src/components/states/EmptyState';
 import { useFormatter } from '@/src/core/formatter';
 import { joinDetails } from '@/src/core/text';
@@ -55,10 +55,9 @@ export function ArchiveScreen(): ReactNode {
           message={t('plots.archive.emptyMessage')}
         />
       ) : (
-        <CardList
-          items={nodes}
-          getKey={({ plot }) => plot.id}
-          isCardStart={() => true}
+        <RowList
+          sections={nodes.map((node) => ({ rows: [node] }))}
+          getRowKey={({ plot }) => plot.id}
           renderRow={renderNode}
         />
       )}

@@ -2,11 +2,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardList } from '@/src/components/CardList';
 import { PickerField } from '@/src/components/form/PickerField';
 import { SearchField } from '@/src/components/form/SearchField';
 import { ListRow, OptionRow } from '@/src/components/ListRow';
 import { Sheet } from '@/src/components/overlays/Sheet';
+import { RowList } from '@/src/components/RowList';
 import { useFormatter } from '@/src/core/formatter';
 import type { Language } from '@/src/core/language';
 import { joinDetails, matchesQuery } from '@/src/core/text';
@@ -61,7 +61,7 @@ interface CropOption extends CropChoice {
 }
 
 /** Lists the crops of the user's plots, then the catalog, then the query as free text. */
-function listCropChoices(plots: readonly Plot[], query: string, language: Language): CropOption[] {
+function listCropOptions(plots: readonly Plot[], query: string, language: Language): CropOption[] {
   const options = new Map<string, CropOption>();
   function addOption(option: CropOption): void {
     const key = getCropKey(option.name);
@@ -130,10 +130,10 @@ function CropSheet({ title, value, onPick, onClose }: CropSheetProps): ReactNode
       }
       onClose={onClose}
     >
-      <CardList
-        items={listCropChoices(plots, query, language)}
-        getKey={({ name }) => name}
-        resetKey={query}
+      <RowList
+        sections={[{ rows: listCropOptions(plots, query, language) }]}
+        getRowKey={({ name }) => name}
+        scrollResetKey={query}
         renderRow={renderOption}
       />
     </Sheet>

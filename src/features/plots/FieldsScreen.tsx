@@ -3,25 +3,23 @@ import Archive from 'lucide-react-native/icons/archive';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button, IconButton } from '@/src/components/Button';
-import { CardList } from '@/src/components/CardList';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/src/components/FloatingButton';
 import { SearchField } from '@/src/components/form/SearchField';
 import { Screen } from '@/src/components/layout/Screen';
+import { RowList } from '@/src/components/RowList';
 import { EmptyState } from '@/src/components/states/EmptyState';
 import { SkeletonRows } from '@/src/components/states/SkeletonRows';
 import { Text } from '@/src/components/Text';
 import { useToday } from '@/src/components/useToday';
 import { useFormatter } from '@/src/core/formatter';
 import { joinDetails } from '@/src/core/text';
-import { SPACING } from '@/src/core/theme/tokens';
 import { removeCoveredQuarters, sumPlotAreas } from '@/src/domain/ground';
 import {
   buildPlotTree,
-  flattenPlotTree,
   indexNextTreatments,
+  listPlotRows,
   type PlotListItem,
 } from '@/src/domain/plots';
 import { formatArea } from '@/src/features/entries/describeEntry';
@@ -90,6 +88,7 @@ export function FieldsScreen(): ReactNode {
     );
   }
 
+  const nodes = buildPlotTree(searchPlots(plots, query, language));
   const isSearchable = plots.length > MAX_UNSEARCHED_COUNT || query !== '';
   const summary = joinDetails([
     t('plots.plotCount', { count: removeCoveredQuarters(plots).length }),
@@ -108,19 +107,12 @@ export function FieldsScreen(): ReactNode {
       isScrollable={false}
       floatingButton={<FloatingButton label={t('plots.add')} onPress={openNewPlot} />}
     >
-      <CardList
-        items={flattenPlotTree(buildPlotTree(searchPlots(plots, query, language)))}
-        getKey={({ plot }) => plot.id}
-        isCardStart={({ isNested }) => !isNested}
-        resetKey={query}
+      <RowList
+        sections={nodes.map((node) => ({ rows: listPlotRows(node) }))}
+        getRowKey={({ plot }) => plot.id}
+        scrollResetKey={query}
         renderRow={renderPlot}
-        header={
-          query ? null : (
-            <Text variant="secondary" style={styles.summary}>
-              {summary}
-            </Text>
-          )
-        }
+        header={query === '' && <Text variant="secondary">{summary}</Text>}
         empty={
           <EmptyState illustration="search" title={t('plots.noResults')}>
             <Button variant="soft" label={t('plots.clearSearch')} onPress={() => setQuery('')} />
@@ -132,5 +124,3 @@ export function FieldsScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ summary: { paddingBottom: SPACING.md } });

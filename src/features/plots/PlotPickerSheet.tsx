@@ -4,22 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/src/components/Button';
-import { CardList } from '@/src/components/CardList';
 import { Chip, ChipRow } from '@/src/components/Chip';
 import { SearchField } from '@/src/components/form/SearchField';
 import { OptionRow } from '@/src/components/ListRow';
 import { Sheet } from '@/src/components/overlays/Sheet';
+import { RowList } from '@/src/components/RowList';
 import { EmptyState } from '@/src/components/states/EmptyState';
 import { useFormatter } from '@/src/core/formatter';
 import { joinDetails } from '@/src/core/text';
 import { SPACING } from '@/src/core/theme/tokens';
 import { sumPlotAreas } from '@/src/domain/ground';
-import {
-  buildPlotTree,
-  flattenPlotTree,
-  type PlotListItem,
-  type PlotNode,
-} from '@/src/domain/plots';
+import { buildPlotTree, listPlotRows, type PlotListItem, type PlotNode } from '@/src/domain/plots';
 import type { Entry } from '@/src/domain/records';
 import { formatArea } from '@/src/features/entries/describeEntry';
 import { useEntrySettings } from '@/src/features/entries/useEntrySettings';
@@ -95,6 +90,16 @@ function OpenPlotPickerSheet({
     }
   }
 
+  /** Plots that the search hides keep their selection. */
+  function toggleListedPlots(): void {
+    const listedIds = nodes.flatMap(listPlotRows).map(({ plot }) => plot.id);
+    onChange(
+      areAllSelected
+        ? selectedIds.filter((id) => !listedIds.includes(id))
+        : [...new Set([...selectedIds, ...rootIds])],
+    );
+  }
+
   function renderPlot({ plot, isNested }: PlotListItem): ReactNode {
     return (
       <View style={isNested && styles.quarter}>
@@ -123,9 +128,7 @@ function OpenPlotPickerSheet({
         {isMultiple && rootIds.length > 1 && (
           <Chip
             label={t(areAllSelected ? 'plots.picker.deselectAll' : 'plots.picker.selectAll')}
-            onPress={() =>
-              onChange(areAllSelected ? [] : [...new Set([...selectedIds, ...rootIds])])
-            }
+            onPress={toggleListedPlots}
           />
         )}
       </ChipRow>
@@ -147,11 +150,10 @@ function OpenPlotPickerSheet({
       }
       onClose={onClose}
     >
-      <CardList
-        items={flattenPlotTree(nodes)}
-        getKey={({ plot }) => plot.id}
-        isCardStart={({ isNested }) => !isNested}
-        resetKey={query}
+      <RowList
+        sections={nodes.map((node) => ({ rows: listPlotRows(node) }))}
+        getRowKey={({ plot }) => plot.id}
+        scrollResetKey={query}
         renderRow={renderPlot}
         empty={
           plots.length === 0 ? (

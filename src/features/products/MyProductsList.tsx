@@ -7,9 +7,11 @@ import { Button } from '@/src/components/Button';
 import { FLOATING_BUTTON_CLEARANCE } from '@/src/components/FloatingButton';
 import { RowList } from '@/src/components/RowList';
 import { EmptyState } from '@/src/components/states/EmptyState';
+import { SkeletonRows } from '@/src/components/states/SkeletonRows';
 import { StockBadge } from '@/src/features/purchases/StockBadge';
 import { useSyncRefreshControl } from '@/src/features/sync/useSyncRefreshControl';
 import { useMyProducts } from '@/src/stores/records';
+import { useAreRecordsComplete } from '@/src/stores/syncStatus';
 
 import { MyProductRow } from './MyProductRow';
 import { PRODUCT_KINDS, searchMyProducts } from './myProducts';
@@ -23,6 +25,7 @@ export function MyProductsList({ query, onSearchRegister }: MyProductsListProps)
   const { t } = useTranslation();
   const refreshControl = useSyncRefreshControl();
   const products = useMyProducts();
+  const areRecordsComplete = useAreRecordsComplete();
   const matches = searchMyProducts(products, query);
   const isFirstUse = products.length === 0;
 
@@ -62,7 +65,7 @@ export function MyProductsList({ query, onSearchRegister }: MyProductsListProps)
           onPress={() => router.push(`/products/${product.id}`)}
         />
       )}
-      footer={matches.length === 0 && emptyState}
+      empty={areRecordsComplete ? emptyState : <SkeletonRows />}
       bottomPadding={FLOATING_BUTTON_CLEARANCE}
       refreshControl={refreshControl}
     />

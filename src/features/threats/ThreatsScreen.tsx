@@ -71,7 +71,7 @@ export function ThreatsScreen(): ReactNode {
             onPress={() => router.push(`/threats/${threat.id}`)}
           />
         )}
-        footer={threats.length === 0 && noResults}
+        empty={noResults}
       />
     </Screen>
   );

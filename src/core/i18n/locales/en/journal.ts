@@ -5,6 +5,8 @@ export const journal = {
   reminderAt: 'Reminder: {{time}}',
   entryCount_one: '{{count}} entry',
   entryCount_other: '{{count}} entries',
+  laterPlans_one: '{{count}} later plan',
+  laterPlans_other: '{{count}} later plans',
   search: {
     open: 'Search the journal',
     close: 'Close search',
@@ -19,7 +21,6 @@ export const journal = {
   overdue: {
     count_one: '{{count}} overdue plan',
     count_other: '{{count}} overdue plans',
-    show: 'Show',
     filter: 'Overdue',
   },
   filters: {

@@ -7,6 +7,10 @@ export const journal = {
   entryCount_few: '{{count}} wpisy',
   entryCount_many: '{{count}} wpisów',
   entryCount_other: '{{count}} wpisu',
+  laterPlans_one: '{{count}} późniejszy plan',
+  laterPlans_few: '{{count}} późniejsze plany',
+  laterPlans_many: '{{count}} późniejszych planów',
+  laterPlans_other: '{{count}} późniejszego planu',
   search: {
     open: 'Szukaj w dzienniku',
     close: 'Zamknij wyszukiwanie',
@@ -23,7 +27,6 @@ export const journal = {
     count_few: '{{count}} zaległe plany',
     count_many: '{{count}} zaległych planów',
     count_other: '{{count}} zaległego planu',
-    show: 'Pokaż',
     filter: 'Zaległe',
   },
   filters: {
