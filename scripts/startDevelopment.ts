@@ -38,6 +38,8 @@ async function startDevelopment(): Promise<void> {
         ...process.env,
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
+        // Stops Expo from downloading its standalone debugger at every start.
+        EXPO_UNSTABLE_HEADLESS: '1',
         EXPO_PUBLIC_API_PORT: apiPort,
       },
     }),
