@@ -18,9 +18,19 @@ function findServerPython(): string {
   return pythonPath;
 }
 
+interface SpawnOptions {
+  /** Override the environment. */
+  variables?: Record<string, string>;
+  /** Discards the standard output. */
+  isQuiet?: boolean;
+}
+
 /** Starts the server's interpreter with `server/` as its working directory. */
-export function spawnServerPython(pythonArguments: string[]): ChildProcess {
-  const environment = { ...process.env };
+export function spawnServerPython(
+  pythonArguments: string[],
+  { variables, isQuiet }: SpawnOptions = {},
+): ChildProcess {
+  const environment = { ...process.env, ...variables };
   environment.DATABASE_URL ||= DEV_DATABASE_URL;
   if (environment.REGISTER_SOURCE_DIRECTORY) {
     environment.REGISTER_SOURCE_DIRECTORY = path.resolve(environment.REGISTER_SOURCE_DIRECTORY);
@@ -28,6 +38,6 @@ export function spawnServerPython(pythonArguments: string[]): ChildProcess {
   return spawn(findServerPython(), pythonArguments, {
     cwd: SERVER_DIRECTORY,
     env: environment,
-    stdio: ['ignore', 'inherit', 'inherit'],
+    stdio: ['ignore', isQuiet ? 'ignore' : 'inherit', 'inherit'],
   });
 }

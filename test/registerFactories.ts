@@ -27,6 +27,7 @@ export function buildRegisterProduct(overrides: Partial<RegisterProduct> = {}): 
     activeSubstances: [{ name: 'difenokonazol', content: '250 g' }],
     isWithdrawn: false,
     labelPdfUrl: null,
+    labelsPageUrl: 'https://labels.example/',
     editionDate: '2026-10-16',
     source: 'full',
     uses: [buildRegisterUse()],
