@@ -43,6 +43,8 @@ const CODE_POINT_RANGES = [
   [0x2010, 0x2026],
   [0x2212, 0x2212],
 ] as const;
+// What browsers apply by default, and tabular figures. The alternate glyphs would double the size.
+const FONT_FEATURES = ['calt', 'ccmp', 'kern', 'liga', 'locl', 'mark', 'mkmk', 'tnum'];
 
 function renderIcon({ size, scale, color, background, cornerRadius = 0 }: IconDefinition): Buffer {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 24 24" width="${size}" height="${size}">
@@ -64,7 +66,10 @@ async function generateAssets(): Promise<void> {
   for (const [family, weight, name] of FONT_FILES) {
     const packageDirectory = `node_modules/@expo-google-fonts/${family}`;
     const font = await readFile(`${packageDirectory}/${weight}/${name}.ttf`);
-    const subset = await subsetFont(font, characters, { targetFormat: 'woff2' });
+    const subset = await subsetFont(font, characters, {
+      targetFormat: 'woff2',
+      keepFeatures: FONT_FEATURES,
+    });
     await writeFile(`assets/fonts/${name}.woff2`, subset);
     await copyFile(`${packageDirectory}/LICENSE_FONT`, `assets/fonts/LICENSE-${family}.txt`);
   }

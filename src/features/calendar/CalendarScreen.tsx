@@ -20,7 +20,7 @@ import { useSyncRefreshControl } from '@/src/features/sync/useSyncRefreshControl
 import { useEntries } from '@/src/stores/records';
 import { useAreRecordsComplete } from '@/src/stores/syncStatus';
 
-import { MonthGrid } from './MonthGrid';
+import { DeferredMonthGrid } from './DeferredMonthGrid';
 
 export function CalendarScreen(): ReactNode {
   const { t } = useTranslation();
@@ -56,7 +56,7 @@ export function CalendarScreen(): ReactNode {
         <FloatingButton label={t('journal.addEntry')} onPress={() => setIsTypeSheetOpen(true)} />
       }
     >
-      <MonthGrid selectedDay={selectedDay} onSelectDay={setPickedDay} />
+      <DeferredMonthGrid selectedDay={selectedDay} onSelectDay={setPickedDay} />
       <Column gap="sm">
         <SectionLabel title={formatDayTitle(selectedDay)} />
         <DayEntries day={selectedDay} isPast={selectedDay < today} />

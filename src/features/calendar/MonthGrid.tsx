@@ -19,7 +19,7 @@ import { useEntries } from '@/src/stores/records';
 import { DayCell, Dot, MAX_GRID_FONT_SCALE, MonthContext } from './DayCell';
 import { addMonths, getMonth, summarizeMonth } from './monthSummary';
 
-interface MonthGridProps {
+export interface MonthGridProps {
   selectedDay: Day;
   onSelectDay: (day: Day) => void;
 }
