@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
 
 import { countDaysBetween, formatDay, getToday, getYear, type Day, type DayStyle } from './dates';
 import { formatDecimal, formatDecimalInput, formatMoney, type DecimalValue } from './decimal';
-import { i18n } from './i18n/i18n';
+import { getLanguage, i18n } from './i18n/i18n';
 import type { Language } from './language';
 
 const TRANSLATED_UNIT_PATTERN = /pcs|lOrKg|mlOrG|box|hours/;
@@ -73,8 +73,11 @@ export function getFormatter(language: Language): Formatter {
   return FORMATTERS[language];
 }
 
+function subscribeToLanguage(onChange: () => void): () => void {
+  i18n.on('languageChanged', onChange);
+  return () => i18n.off('languageChanged', onChange);
+}
+
 export function useFormatter(): Formatter {
-  const { t } = useTranslation();
-  // `t` changes with the language, so React Compiler recomputes whatever depends on the result.
-  return getFormatter(t('common.languageCode') === 'en' ? 'en' : 'pl');
+  return getFormatter(useSyncExternalStore(subscribeToLanguage, getLanguage));
 }
