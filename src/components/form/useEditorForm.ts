@@ -55,7 +55,7 @@ export function useEditorForm<Values extends FormikValues, Output>(
 
   const formik = useFormik<Values>({
     initialValues,
-    validate: (values) => validateWithSchema(schema, values),
+    validateOnChange: false,
     onSubmit: async (values) => {
       if ((await onSave(v.parse(schema, values), values)) === false) return;
       playSaveHaptic();
@@ -63,15 +63,17 @@ export function useEditorForm<Values extends FormikValues, Output>(
     },
   });
 
+  // Formik validates asynchronously, which would render the form again after each keystroke.
+  const errors = validateWithSchema(schema, formik.values);
+
   const { run, isPending, errorMessage } = useAsyncAction(async () => {
     if (isSaved) return;
-    const errors = await formik.validateForm();
     if (Object.keys(errors).length > 0) setInvalidSubmitCount((count) => count + 1);
     else await formik.submitForm();
   }, getErrorMessage);
 
   function getError(path: string): string | undefined {
-    const error: unknown = getIn(formik.errors, path);
+    const error: unknown = getIn(errors, path);
     const isShown = invalidSubmitCount > 0 || getIn(formik.touched, path) === true;
     return isShown && typeof error === 'string' ? error : undefined;
   }
