@@ -2,6 +2,9 @@ import { defineConfig } from '@playwright/test';
 
 import { API_URL, API_PORT, DATABASE_URL, findChromium, WEB_URL } from './e2e/support/environment';
 
+// Test code and the browser must agree on today's date.
+process.env.TZ = 'Europe/Warsaw';
+
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
