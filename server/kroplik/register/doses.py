@@ -39,13 +39,15 @@ _HEADING = re.compile(
 
 # Text between the start of the line, or the previous quantity, and a quantity.
 _OTHER_SUBJECT_PREFIX = re.compile(r"\+|ad[ij]uwant|(?:ilosc|objetosc) (?:wody|cieczy)")
-# Totals for a season, the share of a strip treatment, sowing rates and lower limits.
+# Totals for a season, the share of a strip treatment, sowing rates, lower limits, and the peak
+# gas concentration during a fumigation.
 _EXCLUDED_PREFIX = re.compile(
     r"(?:laczn\w+ (?:daw|ilosc)|daw\w+ laczn|calkowita|sumaryczna"
     r"|daw\w+[^:]* (?:sezon|calym okresie))(?!.*jednorazow)"
-    r"|chronion[ae] dawka|norma wysiewu|minimaln"
+    r"|chronion[ae] dawka|norma wysiewu|minimaln|maksymalnym stezeni"
 )
 _CONCENTRATION_PREFIX = re.compile(r"stezeni|daw[kc]|^[\d\s,.%(-]*$")
+_RANGE_START_PREFIX = re.compile(rf"(?:daw\w+|:)\s*({_NUMBER})\s*-\s*$")
 # Text that directly follows a quantity.
 _CANOPY_SUFFIX = re.compile(
     r"[\s/]*(?:i )?(?:na )?(?:kazdy )?(?:1 ?)?(?:m|metr) wysok"
@@ -119,7 +121,7 @@ def _find_candidates(text: str, product_name: str) -> Iterator[_Candidate]:
             is_other_subject = _is_for_other_subject(prefix, own_name, is_other_subject)
             if is_other_subject or not _is_application_dose(match, prefix, suffix):
                 continue
-            if limit := _convert_to_limit(match, suffix):
+            if limit := _convert_to_limit(match, prefix, suffix):
                 yield _Candidate(limit, is_recommendation)
         is_recommendation = _is_under_recommendation(line[prefix_start:], is_recommendation)
 
@@ -154,10 +156,13 @@ def _is_application_dose(match: re.Match[str], prefix: str, suffix: str) -> bool
     return not (_CANOPY_SUFFIX.match(suffix) or _OTHER_BASIS_SUFFIX.match(suffix))
 
 
-def _convert_to_limit(match: re.Match[str], suffix: str) -> DoseLimit | None:
+def _convert_to_limit(match: re.Match[str], prefix: str, suffix: str) -> DoseLimit | None:
     value = _parse_number(match["value"])
     if match["percent"]:
         return _build_limit(value, "%")
+    # A range may be written in descending order: "25-20 g/ha".
+    if range_start := _RANGE_START_PREFIX.search(prefix):
+        value = max(value, _parse_number(range_start[1]))
 
     amount_unit = re.sub("^litr.*", "l", match["amount_unit"])
     basis_unit = re.sub("^(l)itr.*|^(t)on.*| ", r"\1\2", match["basis_unit"])

@@ -117,6 +117,20 @@ def test_ignores_quantities_that_are_not_one_application_of_the_product(other_qu
     assert parse_limits(f"Maksymalna dawka: 30 g/ha{other_quantity}", "Alfa") == ["30 g/ha"]
 
 
+def test_takes_the_higher_end_of_a_descending_range():
+    assert parse_limits("Zalecana dawka 25-20 g/ha") == ["25 g/ha"]
+
+
+def test_does_not_read_a_number_in_the_product_name_as_the_start_of_a_range():
+    assert parse_limits("Maksymalna dawka: Alfa 700 - 2 l/ha", "Alfa 700") == ["2 l/ha"]
+
+
+def test_ignores_the_peak_gas_concentration_of_a_fumigation():
+    text = "Maksymalna dawka: 1500 g h/m3 CTP, z maksymalnym stężeniem aktualnym 128 g/m3"
+
+    assert parse_limits(text) == []
+
+
 def test_takes_the_named_product_from_a_tank_mix():
     assert parse_limits("Beta 2 l/ha + Alfa 50 SC 0,5 l/ha", "Alfa 50 SC") == ["0.5 l/ha"]
 
