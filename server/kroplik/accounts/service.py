@@ -7,6 +7,7 @@ from kroplik.accounts.changes import begin_change
 from kroplik.accounts.models import AccountRow, ChangeTimeRow, EntitlementRow, ProfileRow
 from kroplik.accounts.schemas import Profile
 from kroplik.auth.models import SignInCodeRow
+from kroplik.billing.retention import delete_account_subscriptions
 from kroplik.core.clock import get_current_time
 from kroplik.sync.conflicts import resolve_conflict
 
@@ -27,7 +28,9 @@ async def create_account(session: AsyncSession, email: str) -> AccountRow:
 
 
 async def erase_account(session: AsyncSession, account_id: UUID) -> None:
-    """Delete every row of the account. Foreign keys cascade to all tables but the codes."""
+    """Delete every row of the account. Foreign keys cascade to the tables not named here."""
+    # Billing locks a subscription before its account; the same order prevents a deadlock.
+    await delete_account_subscriptions(session, account_id)
     await begin_change(session, account_id)
     email = await session.scalar(
         delete(AccountRow).where(AccountRow.id == account_id).returning(AccountRow.email)

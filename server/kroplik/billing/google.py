@@ -5,7 +5,7 @@ from base64 import b64decode
 from uuid import UUID
 
 from kroplik.billing.errors import InvalidProofError, PurchasePendingError
-from kroplik.billing.google_client import PlayClient
+from kroplik.billing.google_client import PlayClient, PlaySubscription
 from kroplik.billing.settings import APP_ID, PRODUCT_ID
 from kroplik.billing.subscription import VerifiedSubscription
 from kroplik.core.clock import get_current_time
@@ -30,9 +30,13 @@ class DeveloperNotification(Schema):
     voided_purchase_notification: PurchaseEvent | None = None
 
 
-def parse_buyer_id(obfuscated_account_id: str | None) -> UUID | None:
+def find_buyer_id(subscription: PlaySubscription) -> UUID | None:
+    """A resubscription in the Play Store names only the buyer of the expired subscription."""
+    current = subscription.external_account_identifiers
+    expired = subscription.out_of_app_purchase_context.expired_external_account_identifiers
+    account_id = current.obfuscated_external_account_id or expired.obfuscated_external_account_id
     try:
-        return UUID(obfuscated_account_id or "")
+        return UUID(account_id or "")
     except ValueError:
         return None
 
@@ -56,11 +60,10 @@ class GoogleVerifier:
 
         is_entitled = state in ENTITLED_STATES
         is_acknowledged = subscription.acknowledgement_state == "ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED"
-        identifiers = subscription.external_account_identifiers
         return VerifiedSubscription(
             store="google",
             subscription_id=proof,
-            buyer_id=parse_buyer_id(identifiers.obfuscated_external_account_id),
+            buyer_id=find_buyer_id(subscription),
             purchased_at=subscription.start_time,
             reported_at=requested_at,
             expires_at=item.expiry_time,

@@ -47,6 +47,10 @@ class AccountIdentifiers(Schema):
     obfuscated_external_account_id: str | None = None
 
 
+class OutOfAppPurchaseContext(Schema):
+    expired_external_account_identifiers: AccountIdentifiers = AccountIdentifiers()
+
+
 class PlaySubscription(Schema):
     subscription_state: str
     acknowledgement_state: str
@@ -54,6 +58,7 @@ class PlaySubscription(Schema):
     start_time: AwareDatetime | None = None
     linked_purchase_token: str | None = None
     external_account_identifiers: AccountIdentifiers = AccountIdentifiers()
+    out_of_app_purchase_context: OutOfAppPurchaseContext = OutOfAppPurchaseContext()
 
 
 def build_unavailable_error(error: httpx.HTTPError | ValidationError) -> StoreUnavailableError:

@@ -9,11 +9,7 @@ from kroplik.core.database import Base, build_enum_type
 
 
 class SubscriptionRow(Base):
-    """The newest verified report of one store subscription.
-
-    Deleting the account only unlinks the row, which holds no personal data. Without the row, a
-    new account could replay a transaction that was signed before its refund.
-    """
+    """The newest verified report of one store subscription."""
 
     __tablename__ = "store_subscriptions"
 

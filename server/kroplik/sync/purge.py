@@ -11,6 +11,7 @@ from sqlalchemy.orm import aliased
 from kroplik.accounts.models import AccountRow
 from kroplik.auth.codes import RATE_LIMIT_WINDOW
 from kroplik.auth.models import AuthSessionRow, SignInCodeRow
+from kroplik.billing.retention import delete_expired_subscriptions
 from kroplik.core.clock import get_current_time
 from kroplik.core.database import Database
 from kroplik.records.models import (
@@ -97,6 +98,7 @@ async def delete_expired_rows(session: AsyncSession, now: datetime) -> None:
         delete(SignInCodeRow).where(SignInCodeRow.created_at < now - RATE_LIMIT_WINDOW)
     )
     await session.execute(delete(AuthSessionRow).where(AuthSessionRow.expires_at < now))
+    await delete_expired_subscriptions(session, now)
 
     version = aliased(EntryVersionRow)
     has_entry = exists().where(

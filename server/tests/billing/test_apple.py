@@ -3,10 +3,13 @@ from datetime import datetime
 
 import jwt
 import pytest
+import time_machine
 from cryptography.hazmat.primitives.serialization import Encoding
 
 from kroplik.billing.settings import BillingSettings
 from kroplik.billing.verifiers import create_store_verifiers
+from kroplik.core.database import run_job
+from kroplik.sync.purge import purge_deleted_records
 from tests.billing.apple_signer import AppleSigner, add_days, issue_certificate, to_epoch_ms
 from tests.factories import build_entry
 
@@ -39,6 +42,10 @@ def get_status(device):
 
 def get_expiry(device):
     return datetime.fromisoformat(device.pull_page()["entitlement"]["expiresAt"])
+
+
+def count_subscriptions(connection):
+    return connection.execute("SELECT count(*) FROM store_subscriptions").fetchone()[0]
 
 
 def assert_refused(device, proof):
@@ -214,6 +221,27 @@ def test_refund_outlives_the_deletion_of_the_account(client, device, sign_in):
     response = submit_proof(sign_in("new@example.com"), APPLE.sign_transaction(device.user_id))
 
     assert response.json()["status"] == "expired"
+
+
+def test_account_deletion_removes_its_subscription(device, connection):
+    submit_proof(device, APPLE.sign_transaction(device.user_id))
+
+    device.request("DELETE", "/account")
+
+    assert count_subscriptions(connection) == 0
+
+
+@pytest.mark.parametrize(("day_count", "expected_count"), [(354, 1), (356, 0)])
+def test_refund_of_a_deleted_account_is_purged_after_its_expiry(
+    client, device, connection, settings, day_count, expected_count
+):
+    send_notification(client, APPLE.sign_transaction(device.user_id, **REFUNDED))
+    device.request("DELETE", "/account")
+
+    with time_machine.travel(add_days(day_count)):
+        run_job(purge_deleted_records, settings)
+
+    assert count_subscriptions(connection) == expected_count
 
 
 def test_refund_of_last_year_leaves_this_year_active(client, device):

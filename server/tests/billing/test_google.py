@@ -194,6 +194,16 @@ def test_replacement_without_a_buyer_stays_with_the_same_account(google, client,
     assert get_entitlement(device)["status"] == "active"
 
 
+def test_resubscription_in_the_play_store_goes_to_the_earlier_buyer(google, client, device):
+    identifiers = {"obfuscatedExternalAccountId": device.user_id}
+    context = {"expiredExternalAccountIdentifiers": identifiers}
+    mock_subscription(google, None, outOfAppPurchaseContext=context)
+
+    send_notification(client)
+
+    assert get_entitlement(device)["status"] == "active"
+
+
 def test_renewal_notification_extends_the_entitlement(google, client, device):
     mock_subscription(google, device.user_id)
     submit_token(device)
