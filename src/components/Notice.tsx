@@ -11,6 +11,7 @@ import { RADIUS, SIZES, SPACING, TONES, type Tone } from '@/src/core/theme/token
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 interface NoticeProps {
   tone?: Tone;
@@ -38,6 +39,7 @@ export function Notice({
 }: NoticeProps): ReactNode {
   const colors = useColors();
   const { foreground, background } = TONES[tone];
+  useVoiceOverAnnouncement(tone === 'danger' ? (title ?? message) : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}

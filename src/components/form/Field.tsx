@@ -6,6 +6,7 @@ import { SPACING } from '@/src/core/theme/tokens';
 
 import { ScrollIntoViewContext } from '../layout/ScreenScrollView';
 import { Text } from '../Text';
+import { useVoiceOverAnnouncement } from '../useVoiceOverAnnouncement';
 
 /** The number of submits that failed validation. Each one scrolls the first error into view. */
 export const InvalidSubmitCountContext = createContext(0);
@@ -32,6 +33,7 @@ export function Field({
   const viewRef = useRef<View>(null);
   const invalidSubmitCount = use(InvalidSubmitCountContext);
   const scrollIntoView = use(ScrollIntoViewContext);
+  useVoiceOverAnnouncement(error && `${label}: ${error}`);
 
   const revealError = useEffectEvent(() => {
     if (error && viewRef.current) scrollIntoView?.(viewRef.current);

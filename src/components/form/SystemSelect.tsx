@@ -80,7 +80,8 @@ function DropdownSelect<Value extends string>({
     <View style={isFocused && [styles.focusRing, controlStyles.focused]}>
       <View aria-hidden>{children}</View>
       <Picker
-        aria-label={label}
+        // The Android picker does not read aria-label.
+        accessibilityLabel={label}
         prompt={label}
         selectedValue={value}
         onValueChange={(newValue) => onChange(newValue)}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { createStyles } from '@/src/core/theme/theme';
 import { RADIUS, SHADOW, SPACING } from '@/src/core/theme/tokens';
@@ -25,22 +26,19 @@ export function CenteredModal({
   const styles = useStyles();
   return (
     <OverlayModal label={label} onClose={onClose}>
-      <View style={styles.backdrop}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.panel, { maxWidth }, isTall && styles.tall]}>{children}</View>
-      </View>
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <View style={styles.content}>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <View style={[styles.panel, { maxWidth }, isTall && styles.tall]}>{children}</View>
+        </View>
+      </KeyboardAvoidingView>
     </OverlayModal>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  backdrop: {
-    flex: 1,
-    padding: SPACING.xl,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.backdrop,
-  },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  content: { flex: 1, padding: SPACING.xl, alignItems: 'center', justifyContent: 'center' },
   panel: {
     width: '100%',
     maxHeight: '88%',

@@ -1,5 +1,6 @@
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { Modal, Platform } from 'react-native';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 
 interface OverlayModalProps {
   label: string;
@@ -7,50 +8,41 @@ interface OverlayModalProps {
   children: ReactNode;
 }
 
-const IOS_DISMISSAL_MS = 80;
-
-const AncestorCountContext = createContext(0);
-const mountedModals = new Set<symbol>();
-
-/** iOS refuses to present a modal while it dismisses another, so a replacement waits briefly. */
-function useIsPresentable(ancestorCount: number): boolean {
-  const [isPresentable, setIsPresentable] = useState(
-    () => Platform.OS !== 'ios' || mountedModals.size <= ancestorCount,
-  );
-
-  useEffect(() => {
-    const modal = Symbol();
-    mountedModals.add(modal);
-    return () => void mountedModals.delete(modal);
-  }, []);
-
-  useEffect(() => {
-    if (isPresentable) return;
-    const timer = setTimeout(() => setIsPresentable(true), IOS_DISMISSAL_MS);
-    return () => clearTimeout(timer);
-  }, [isPresentable]);
-
-  return isPresentable;
-}
-
 /**
- * The native Modal under every sheet and dialog. Unlike a portal, it keeps React context, takes
+ * The native layer under every sheet and dialog. Unlike a portal, it keeps React context, takes
  * Android's back button, and hides the screen behind it from screen readers.
  */
 export function OverlayModal({ label, onClose, children }: OverlayModalProps): ReactNode {
-  const ancestorCount = use(AncestorCountContext);
-  const isPresentable = useIsPresentable(ancestorCount);
+  // The keyboard of a field on the screen behind would cover the overlay's buttons.
+  useLayoutEffect(() => {
+    if (Platform.OS !== 'web') Keyboard.dismiss();
+  }, []);
+
+  // On iOS a Modal is a view controller. One that opens while another closes never appears, and one
+  // that closes together with its child stays on screen and blocks every touch.
+  if (Platform.OS === 'ios') {
+    return (
+      <FullWindowOverlay unstable_accessibilityContainerViewIsModal>
+        <View
+          onAccessibilityEscape={onClose}
+          // Touches bubble along the React tree, and must not reach a pressable behind the overlay.
+          onStartShouldSetResponder={() => true}
+          style={StyleSheet.absoluteFill}
+        >
+          {children}
+        </View>
+      </FullWindowOverlay>
+    );
+  }
   return (
     <Modal
-      visible={isPresentable}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
       onRequestClose={onClose}
     >
-      <AncestorCountContext value={ancestorCount + 1}>{children}</AncestorCountContext>
+      {children}
     </Modal>
   );
 }
