@@ -5,6 +5,9 @@ const COLORS = { background: '#F6F4EA', darkBackground: '#141710', primary: '#24
 const LOCATION_USAGE_EN =
   'Kroplik uses your location to get the temperature and wind for an entry.';
 const LOCATION_USAGE_PL = 'Kroplik używa lokalizacji, aby pobrać temperaturę i wiatr do wpisu.';
+// expo-location links CoreMotion, so App Store Connect refuses a build without this text.
+const MOTION_USAGE_EN = 'Kroplik does not read your motion activity.';
+const MOTION_USAGE_PL = 'Kroplik nie odczytuje danych o Twoim ruchu.';
 
 const GOOGLE_SERVICES_JSON = process.env.GOOGLE_SERVICES_JSON;
 const GOOGLE_SERVICES_PLIST = process.env.GOOGLE_SERVICES_PLIST;
@@ -31,8 +34,18 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   backgroundColor: COLORS.background,
   locales: {
-    en: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_USAGE_EN } },
-    pl: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_USAGE_PL } },
+    en: {
+      ios: {
+        NSLocationWhenInUseUsageDescription: LOCATION_USAGE_EN,
+        NSMotionUsageDescription: MOTION_USAGE_EN,
+      },
+    },
+    pl: {
+      ios: {
+        NSLocationWhenInUseUsageDescription: LOCATION_USAGE_PL,
+        NSMotionUsageDescription: MOTION_USAGE_PL,
+      },
+    },
   },
   ios: {
     bundleIdentifier: APP_ID,
@@ -96,7 +109,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: LOCATION_USAGE_EN,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: MOTION_USAGE_EN,
       },
     ],
     [

@@ -3,6 +3,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 
 import { App } from './src/App';
+import { RedactingErrorBoundary } from './src/features/crash/RedactingErrorBoundary';
 import { createDeviceServices } from './src/services/device/createDeviceServices';
 import { createDocumentServices } from './src/services/documents/createDocumentServices';
 import { createNetworkMonitor } from './src/services/network/createNetworkMonitor';
@@ -20,4 +21,8 @@ const services: Services = {
   ...createDocumentServices(),
 };
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => (
+  <RedactingErrorBoundary>
+    <App services={services} />
+  </RedactingErrorBoundary>
+));

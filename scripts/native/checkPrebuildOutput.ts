@@ -38,6 +38,7 @@ const EXPECTED_FILE_CONTENTS = {
   'ios/Kroplik/Kroplik.entitlements': [APP_GROUP_ID],
   'ios/.targets/PlanWidget/generated.entitlements': [APP_GROUP_ID],
   'modules/home-widget/ios/HomeWidgetModule.swift': [APP_GROUP_ID],
+  'targets/widget/PrivacyInfo.xcprivacy': ['NSPrivacyAccessedAPICategoryUserDefaults'],
   'targets/widget/WidgetFrame.swift': [APP_GROUP_ID],
 };
 
@@ -66,6 +67,7 @@ function checkPermissions(project: PrebuiltProject): void {
   deepStrictEqual(usageKeys?.sort(), [
     'NSLocalNetworkUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
   ]);
 }
 

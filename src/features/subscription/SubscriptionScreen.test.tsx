@@ -57,6 +57,15 @@ test('the transaction is finished only after the server has recorded it', async 
   expect(deviceState.finishedTransactionIds).toHaveLength(1);
 });
 
+test("another account's transaction is finished, so that it does not block a purchase", async () => {
+  submitStorePurchase.mockRejectedValue(buildApiError(409, 'purchase_of_other_account'));
+  const { deviceState } = await renderSubscription();
+
+  await pressButton('Kup abonament');
+
+  expect(deviceState.finishedTransactionIds).toHaveLength(1);
+});
+
 test.each([
   ['refused', 'Płatność się nie powiodła.'],
   ['pending', 'Płatność czeka na potwierdzenie.'],

@@ -27,6 +27,9 @@ export async function confirmPurchase(
     await billing.finishPurchase(purchase);
     return entitlement.status === 'active' ? 'active' : 'expired';
   } catch (error) {
-    return RESULTS_BY_ERROR_CODE[getApiErrorCode(error)] ?? 'unconfirmed';
+    const result = RESULTS_BY_ERROR_CODE[getApiErrorCode(error)] ?? 'unconfirmed';
+    // Left unfinished, the other account's transaction would answer every attempt to buy.
+    if (result === 'otherAccount') await billing.finishPurchase(purchase).catch(() => undefined);
+    return result;
   }
 }

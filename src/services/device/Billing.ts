@@ -31,7 +31,7 @@ export interface Billing {
   restore(): Promise<StoreStatus>;
   /** Reads the purchases without any prompt. */
   getStatus(): Promise<StoreStatus>;
-  /** Call after the server has recorded `purchase`; until then the store delivers it again. */
+  /** Call after the server has bound `purchase` to an account; until then the store delivers it again. */
   finishPurchase(purchase: StorePurchase): Promise<void>;
   /** Reports renewals and deferred payments. Returns the function that unsubscribes. */
   subscribeToChanges(listener: () => void): () => void;

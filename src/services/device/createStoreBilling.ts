@@ -54,7 +54,7 @@ export function createStoreBilling(): Billing | null {
       return getStatus();
     },
 
-    finishPurchase: async ({ transactionId }) => nativeModule.finishTransaction?.(transactionId),
+    finishPurchase: async () => nativeModule.finishTransactions?.(PRODUCT_ID),
 
     subscribeToChanges(listener) {
       const subscription = nativeModule.addListener('onPurchasesChanged', listener);
