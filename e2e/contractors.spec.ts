@@ -1,4 +1,4 @@
-import { buildContractor, buildPlot, buildTreatment } from '../test/factories';
+import { buildContractor, buildEntry, buildPlot, buildTreatment } from '../test/factories';
 import { createAccount, expect, openApp, pullRecords, test } from './support/fixtures';
 
 test('a contractor is added and edited', async ({ page }) => {
@@ -41,6 +41,29 @@ test("deleting a contractor keeps their name in a treatment's record", async ({ 
   await page.getByRole('button', { name: /Score 250 EC/ }).click();
 
   await expect(page.getByText('Jan Kowalski')).toBeVisible();
+});
+
+test('deleting a contractor keeps their name in the notes of field work', async ({ page }) => {
+  const plot = buildPlot();
+  const contractor = buildContractor({ name: 'Jan Kowalski' });
+  const pruning = buildEntry({
+    type: 'fieldwork',
+    plotIds: [plot.id],
+    contractorId: contractor.id,
+    notes: null,
+    fieldWork: { workType: 'pruning', otherLabel: null, hours: null },
+  });
+  const account = await createAccount({
+    records: { plots: [plot], contractors: [contractor], entries: [pruning] },
+  });
+  await openApp(page, account, `/contractors/${contractor.id}`);
+
+  await page.getByRole('button', { name: 'Usuń' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Usuń' }).click();
+
+  await expect
+    .poll(async () => (await pullRecords(account)).entries)
+    .toMatchObject([{ notes: 'Wykonawca: Jan Kowalski' }]);
 });
 
 test('a contractor is added from an editor without leaving it', async ({ page }) => {

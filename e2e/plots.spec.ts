@@ -1,9 +1,12 @@
-import { buildEntry, buildPlot, buildProfile, buildTreatment } from '../test/factories';
+import {
+  buildEntry,
+  buildPlot,
+  buildProfile,
+  buildTreatedPlot,
+  buildTreatment,
+} from '../test/factories';
 import { callApi, createAccount, expect, openApp, pullRecords, test } from './support/fixtures';
-
-function getButton(scope, name) {
-  return scope.getByRole('button', { name, exact: typeof name === 'string' });
-}
+import { getButton } from './support/sync';
 
 async function pullLivePlots(account) {
   return (await pullRecords(account)).plots.filter(({ deletedAt }) => !deletedAt);
@@ -133,6 +136,51 @@ test("reassigning deletes the plot and keeps a done treatment's record", async (
     { plotId: pears.id, name: 'Gala', crop: 'jabłoń', areaHa: '2.4' },
     { plotId: pears.id, name: 'Ligol', crop: 'jabłoń', areaHa: '1.9' },
   ]);
+});
+
+test('editing a reassigned treatment keeps the rows that share a plot', async ({ page }) => {
+  const pears = buildPlot({ name: 'Grusze', crop: 'grusza' });
+  const treatedPlots = [
+    buildTreatedPlot(pears, { name: 'Gala', crop: 'jabłoń', areaHa: '2.4' }),
+    buildTreatedPlot(pears, { name: 'Ligol', crop: 'jabłoń', areaHa: '1.9' }),
+  ];
+  const spray = buildTreatment([pears], { treatedPlots });
+  const account = await createAccount({ records: { plots: [pears], entries: [spray] } });
+  await openApp(page, account, `/entries/${spray.id}/edit`);
+
+  await page.getByRole('textbox', { name: /^Woda/ }).fill('650');
+  await getButton(page, /^Zapisz/).click();
+
+  await expect
+    .poll(async () => (await pullRecords(account)).entries[0].treatment)
+    .toMatchObject({ waterLHa: '650', treatedPlots });
+});
+
+test('deselecting the search results keeps the other picked plots', async ({ page }) => {
+  const plots = ['Sad północny', 'Sad południowy', 'Truskawki'].map((name) =>
+    buildPlot({ name, areaHa: '2' }),
+  );
+  await openApp(page, await createAccount({ records: { plots } }), '/calculator');
+  await getButton(page, /Obszar z pól/).click();
+  await getButton(page, 'Zaznacz wszystkie').click();
+
+  await page.getByRole('textbox', { name: 'Szukaj pola' }).fill('sad');
+  await getButton(page, 'Odznacz wszystkie').click();
+
+  await expect(getButton(page, /^Gotowe · 2\sha$/)).toBeVisible();
+});
+
+test('the crop search keeps its focus after the list was scrolled', async ({ page }) => {
+  await openApp(page, await createAccount(), '/plots/new');
+  await getButton(page, 'Uprawa').click();
+  await page.getByRole('radio', { name: /^Agrest/ }).hover();
+  await page.mouse.wheel(0, 600);
+  await expect(page.getByRole('radio', { name: /^Agrest/ })).not.toBeInViewport();
+  const searchField = page.getByRole('textbox', { name: 'Szukaj uprawy' });
+
+  await searchField.pressSequentially('aronia', { delay: 100 });
+
+  await expect(searchField).toHaveValue('aronia');
 });
 
 test('an archived plot returns to Fields when restored', async ({ page }) => {

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { buildMyProduct, buildPlot, buildProductLine, buildTreatment } from '../test/factories';
 import { createAccount, expect, openApp, pullRecords, test } from './support/fixtures';
 import { blockApi, createAccountWithProducts, findRegisterProduct } from './support/register';
+import { ALL_SENT, getSyncIndicator } from './support/sync';
 
 async function searchRegister(page: Page, query: string) {
   await page.getByRole('radio', { name: 'Rejestr' }).click();
@@ -176,4 +177,45 @@ test("a threat leads to the register products for the user's crop", async ({ pag
   await page.getByRole('button', { name: /^Mączniak jabłoni/ }).click();
 
   await expect(page.getByRole('button', { name: /R-\d+\/\d{4}.*Jabłoń/ }).nth(3)).toBeVisible();
+});
+
+test('two offline devices that add one register product share one record', async ({
+  page,
+  createDevice,
+}) => {
+  const account = await createAccount();
+  const { registerId } = await findRegisterProduct(account, 'Score 250 EC');
+  const devices = [page, await createDevice()];
+  for (const device of devices) {
+    await openApp(device, account, `/register/${registerId}`);
+    await device.getByRole('button', { name: 'Dodaj do moich środków' }).waitFor();
+    await device.context().setOffline(true);
+    await device.getByRole('button', { name: 'Dodaj do moich środków' }).click();
+    await device.getByRole('button', { name: 'Wstecz' }).click();
+  }
+
+  for (const device of devices) {
+    await device.context().setOffline(false);
+    await getSyncIndicator(device, ALL_SENT).waitFor();
+  }
+
+  expect((await pullRecords(account)).products).toMatchObject([{ registerId }]);
+});
+
+test('a register product that is deleted and added again keeps its id', async ({ page }) => {
+  const account = await createAccount();
+  const { registerId } = await findRegisterProduct(account, 'Score 250 EC');
+  const pullProducts = async () => (await pullRecords(account)).products;
+  await openApp(page, account, `/register/${registerId}`);
+  await page.getByRole('button', { name: 'Dodaj do moich środków' }).click();
+  await expect.poll(pullProducts).toHaveLength(1);
+  const [{ id }] = await pullProducts();
+  await page.getByRole('button', { name: 'Otwórz w moich środkach' }).click();
+  await page.getByRole('button', { name: 'Usuń z moich środków' }).click();
+  await page.getByRole('button', { name: 'Usuń', exact: true }).click();
+  await expect.poll(pullProducts).not.toMatchObject([{ deletedAt: null }]);
+
+  await page.getByRole('button', { name: 'Dodaj do moich środków' }).click();
+
+  await expect.poll(pullProducts).toMatchObject([{ id, deletedAt: null }]);
 });

@@ -1,1 +1,7 @@
-module.exports = { randomUUID: require('node:crypto').randomUUID };
+const { createHash, randomUUID } = require('node:crypto');
+
+module.exports = {
+  randomUUID,
+  CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+  digestStringAsync: async (algorithm, text) => createHash(algorithm).update(text).digest('hex'),
+};

@@ -36,7 +36,7 @@ async function openJournalWithPlans(page) {
     return buildTreatment([plot], {}, { status: 'planned', date, reminderAt: date });
   };
   const account = await createAccount({
-    records: { plots: [plot], entries: [2, -2, -5].map(buildPlan) },
+    records: { plots: [plot], entries: [30, 23, 16, 9, 2, -2, -5].map(buildPlan) },
   });
   await openApp(page, account, '/', { deviceOptions: { notificationPermission: 'denied' } });
 }

@@ -18,6 +18,11 @@ export function splitSearchTerms(query: string): string[] {
   return foldText(query).split(/\s+/).filter(Boolean);
 }
 
+/** Returns a key that ignores case, diacritics and repeated whitespace. */
+export function normalizeName(name: string): string {
+  return splitSearchTerms(name).join(' ');
+}
+
 /** True when `text` contains every term of `query`, ignoring case and diacritics. */
 export function matchesQuery(text: string, query: string): boolean {
   const foldedText = foldText(text);

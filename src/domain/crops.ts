@@ -4,7 +4,7 @@ import {
   compareText,
   foldText,
   matchesQuery,
-  splitSearchTerms,
+  normalizeName,
 } from '@/src/core/text';
 
 import { FIELD_CROPS } from './cropCatalog/fieldCrops';
@@ -44,10 +44,6 @@ const WINTER_FORM_PATTERN = / ozim[aey]\b/;
 const SPRING_FORM_PATTERN = / jar[aey]\b/;
 /** A growing condition after the crop name, such as "pod osłonami" or "z rozsady". */
 const CONDITION_PATTERN = / (?:\(|- |uprawa |uprawian|plantacje |wczesne |na |pod |w |z ).*$/;
-
-function normalizeName(name: string): string {
-  return splitSearchTerms(name).join(' ');
-}
 
 function parseCropName(name: string): ParsedCropName {
   const text = normalizeName(name);

@@ -1,4 +1,4 @@
-import { compareText, foldText, splitSearchTerms } from '@/src/core/text';
+import { compareText, foldText, normalizeName, splitSearchTerms } from '@/src/core/text';
 
 import diseases from './threatsData/diseases.json';
 import pests from './threatsData/pests.json';
@@ -31,10 +31,6 @@ export const THREATS: readonly Threat[] = [
   ...pests.map((threat): Threat => ({ ...threat, kind: 'pest' })),
   ...weeds.map((threat): Threat => ({ ...threat, kind: 'weed' })),
 ];
-
-function normalizeName(name: string): string {
-  return splitSearchTerms(name).join(' ');
-}
 
 export function listRegisterNames(threat: Threat): string[] {
   return [threat.name, ...threat.otherNames];

@@ -17,9 +17,11 @@ import { Text } from '@/src/components/Text';
 import { ValueRow } from '@/src/components/ValueRow';
 import type { Contractor } from '@/src/domain/records';
 import { EntryHistory } from '@/src/features/journal/EntryHistory';
-import { deleteRecord, useEntries, useRecord } from '@/src/stores/records';
+import { deleteRecord, saveRecords, useEntries, useRecord } from '@/src/stores/records';
+import { useAreRecordsComplete } from '@/src/stores/syncStatus';
 
 import { callPhoneNumber } from './callPhoneNumber';
+import { copyContractorName } from './contractorDeletion';
 
 export function ContractorScreen(): ReactNode {
   const { t } = useTranslation();
@@ -28,12 +30,19 @@ export function ContractorScreen(): ReactNode {
   const [deletedContractor, setDeletedContractor] = useState<Contractor>();
   const contractor = useRecord('contractors', id) ?? deletedContractor;
   const entries = useEntries().filter(({ contractorId }) => contractorId === id);
+  const areRecordsComplete = useAreRecordsComplete();
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
   if (!contractor) return <MissingRecordScreen />;
   const { name, phone, notes } = contractor;
 
   async function deleteContractor(): Promise<void> {
     setDeletedContractor(contractor);
+    const changedEntries = copyContractorName(
+      entries,
+      name,
+      t('contractors.deletion.note', { name }),
+    );
+    await saveRecords(changedEntries.map((draft) => ({ kind: 'entries', draft })));
     await deleteRecord('contractors', id);
     showToast(t('contractors.deletion.deleted'));
     goBack();
@@ -46,11 +55,13 @@ export function ContractorScreen(): ReactNode {
         label={t('common.actions.edit')}
         onPress={() => router.push({ pathname: '/contractors/[id]/edit', params: { id } })}
       />
-      <IconButton
-        icon={Trash}
-        label={t('common.actions.delete')}
-        onPress={() => setIsDeleteDialogOpen(true)}
-      />
+      {areRecordsComplete && (
+        <IconButton
+          icon={Trash}
+          label={t('common.actions.delete')}
+          onPress={() => setIsDeleteDialogOpen(true)}
+        />
+      )}
     </>
   );
   const summary = (

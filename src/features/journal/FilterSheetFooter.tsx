@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/src/components/Button';
-import { SPACING } from '@/src/core/theme/tokens';
+import { FieldRow } from '@/src/components/form/FieldRow';
 
 interface FilterSheetFooterProps {
   resultCount: number;
@@ -19,24 +18,14 @@ export function FilterSheetFooter({
 }: FilterSheetFooterProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View style={styles.row}>
+    <FieldRow weights={[1, 4]}>
       <Button
         variant="outline"
         label={t('common.actions.clear')}
         isDisabled={!onClear}
         onPress={() => onClear?.()}
       />
-      <View style={styles.mainAction}>
-        <Button
-          label={t('journal.filters.showResults', { count: resultCount })}
-          onPress={onClose}
-        />
-      </View>
-    </View>
+      <Button label={t('journal.filters.showResults', { count: resultCount })} onPress={onClose} />
+    </FieldRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  mainAction: { flex: 1 },
-});

@@ -15,12 +15,14 @@ import { useToday } from '@/src/components/useToday';
 import { useFormatter } from '@/src/core/formatter';
 import { joinDetails } from '@/src/core/text';
 import { SIZES, SPACING } from '@/src/core/theme/tokens';
+import { formatCropName } from '@/src/domain/crops';
 import { getEntryWallClock } from '@/src/domain/entries';
 import type { Entry, Plot } from '@/src/domain/records';
 import { formatArea } from '@/src/features/entries/describeEntry';
 import { PreHarvestBadge } from '@/src/features/entries/PreHarvestBadge';
 import { useEntrySettings } from '@/src/features/entries/useEntrySettings';
 import { usePlotHarvestDate } from '@/src/features/entries/usePlotHarvestDate';
+import { useRecord } from '@/src/stores/records';
 
 import { describePlot, getCropIcon } from './plotAppearance';
 
@@ -79,12 +81,17 @@ export function QuarterRow({ plot, nextTreatment }: PlotRowProps): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormatter();
   const { areaUnit } = useEntrySettings();
+  const parent = useRecord('plots', plot.parentId);
+  const details = joinDetails([
+    plot.crop !== parent?.crop && formatCropName(plot.crop, language),
+    formatArea(plot.areaHa, areaUnit, language),
+  ]);
   return (
     <Touchable style={styles.quarter} onPress={() => openPlot(plot.id)}>
       <View style={styles.quarterContent}>
         <Text style={styles.quarterName}>
           {plot.name}
-          <Text variant="secondary"> · {formatArea(plot.areaHa, areaUnit, language)}</Text>
+          <Text variant="secondary"> · {details}</Text>
         </Text>
         {nextTreatment && <NextTreatmentBadge entry={nextTreatment} />}
         {plot.archived ? (

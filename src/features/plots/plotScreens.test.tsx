@@ -32,6 +32,12 @@ describe('Fields', () => {
     expect(screen.getByText(/^2 pola · 7,9\sha$/)).toBeOnTheScreen();
   });
 
+  test("names a quarter's crop when it differs from its plot's", async () => {
+    await renderApp({ url: '/fields', records: { plots: [orchard, { ...gala, crop: 'grusza' }] } });
+
+    expect(screen.getByText(/^Gala · Grusza · 2,4\sha$/)).toBeOnTheScreen();
+  });
+
   test('shows areas in ares for such a profile', async () => {
     await renderApp({ url: '/fields', records: { plots }, profile: { areaUnit: 'a' } });
 

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -71,7 +71,12 @@ function OwnLabelValues({ product, registerProduct, onEdit }: OwnLabelValuesProp
   );
 }
 
-function MyProductDetail({ product }: { product: MyProduct }): ReactNode {
+interface MyProductDetailProps {
+  product: MyProduct;
+  onDelete: () => Promise<void>;
+}
+
+function MyProductDetail({ product, onDelete }: MyProductDetailProps): ReactNode {
   const { t } = useTranslation();
   const {
     data: registerProduct,
@@ -81,12 +86,6 @@ function MyProductDetail({ product }: { product: MyProduct }): ReactNode {
   } = useRegisterProduct(product.registerId);
   const [editedCrop, setEditedCrop] = useState<string | null>(null);
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
-
-  async function deleteProduct(): Promise<void> {
-    await deleteRecord('products', product.id);
-    showToast(t('products.detail.deleted'));
-    goBack();
-  }
 
   return (
     <Screen
@@ -170,7 +169,7 @@ function MyProductDetail({ product }: { product: MyProduct }): ReactNode {
         title={t('products.detail.deleteTitle', { name: product.name })}
         message={t('products.detail.deleteMessage')}
         confirmLabel={t('common.actions.delete')}
-        onConfirm={deleteProduct}
+        onConfirm={onDelete}
         onClose={() => setIsDeleteDialogOpen(false)}
       />
     </Screen>
@@ -178,7 +177,19 @@ function MyProductDetail({ product }: { product: MyProduct }): ReactNode {
 }
 
 export function MyProductScreen(): ReactNode {
+  const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const product = useRecord('products', id);
-  return product ? <MyProductDetail product={product} /> : <MissingRecordScreen />;
+  // Keeps the page on screen during the back transition that follows a deletion.
+  const [deletedProduct, setDeletedProduct] = useState<MyProduct>();
+  const product = useRecord('products', id) ?? deletedProduct;
+  if (!product) return <MissingRecordScreen />;
+
+  async function deleteProduct(): Promise<void> {
+    setDeletedProduct(product);
+    await deleteRecord('products', id);
+    showToast(t('products.detail.deleted'));
+    goBack();
+  }
+
+  return <MyProductDetail product={product} onDelete={deleteProduct} />;
 }

@@ -10,7 +10,8 @@ import {
 
 describe('buildRegisterLinkedProduct', () => {
   test('builds a protection product from the register', () => {
-    expect(buildRegisterLinkedProduct(buildRegisterProduct(), [])).toMatchObject({
+    expect(buildRegisterLinkedProduct(buildRegisterProduct(), [], 'new')).toMatchObject({
+      id: 'new',
       registerId: 'score-250-ec',
       name: 'Score 250 EC',
       permitNo: 'R-100/2014',
@@ -21,16 +22,18 @@ describe('buildRegisterLinkedProduct', () => {
   test('links a product that was typed in under the same name', () => {
     const typedProduct = buildMyProduct({ id: 'typed', name: 'score 250 ec', permitNo: null });
 
-    expect(buildRegisterLinkedProduct(buildRegisterProduct(), [typedProduct])).toMatchObject({
-      id: 'typed',
-      registerId: 'score-250-ec',
-    });
+    expect(buildRegisterLinkedProduct(buildRegisterProduct(), [typedProduct], 'new')).toMatchObject(
+      {
+        id: 'typed',
+        registerId: 'score-250-ec',
+      },
+    );
   });
 
   test('does not link a namesake with another permit number', () => {
     const namesake = buildMyProduct({ id: 'typed', permitNo: 'R-1/2020' });
 
-    expect(buildRegisterLinkedProduct(buildRegisterProduct(), [namesake]).id).not.toBe('typed');
+    expect(buildRegisterLinkedProduct(buildRegisterProduct(), [namesake], 'new').id).toBe('new');
   });
 });
 

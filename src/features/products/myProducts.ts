@@ -1,5 +1,5 @@
 import { createId } from '@/src/core/ids';
-import { matchesQuery, splitSearchTerms } from '@/src/core/text';
+import { matchesQuery, normalizeName } from '@/src/core/text';
 import { getCropKey } from '@/src/domain/crops';
 import type { Draft, Entry, MyProduct } from '@/src/domain/records';
 
@@ -14,7 +14,7 @@ const RECENT_ENTRY_COUNT = 200;
 const RECENT_PRODUCT_COUNT = 5;
 
 export function areNamesEqual(first: string, second: string): boolean {
-  return splitSearchTerms(first).join(' ') === splitSearchTerms(second).join(' ');
+  return normalizeName(first) === normalizeName(second);
 }
 
 export function buildOwnProduct(name: string, kind: ProductKind): Draft<MyProduct> {
@@ -31,11 +31,12 @@ export function buildOwnProduct(name: string, kind: ProductKind): Draft<MyProduc
 
 /**
  * Links `summary` to the product that was typed in under its name, so that its stock and history
- * carry over. Without such a product it returns a new one.
+ * carry over. Without such a product it returns a new one with `newId`.
  */
 export function buildRegisterLinkedProduct(
   { registerId, name, permitNo }: RegisterProductBase,
   products: readonly MyProduct[],
+  newId: string,
 ): Draft<MyProduct> {
   const typedProduct = products.find(
     (product) =>
@@ -44,7 +45,8 @@ export function buildRegisterLinkedProduct(
       areNamesEqual(product.name, name) &&
       areNamesEqual(product.permitNo ?? permitNo, permitNo),
   );
-  return { ...(typedProduct ?? buildOwnProduct(name, 'ppp')), registerId, name, permitNo };
+  const product = typedProduct ?? { ...buildOwnProduct(name, 'ppp'), id: newId };
+  return { ...product, registerId, name, permitNo };
 }
 
 /** Returns the products of the newest treatments, most recent first. `entries` is newest first. */

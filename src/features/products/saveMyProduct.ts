@@ -1,9 +1,10 @@
+import { deriveId } from '@/src/core/ids';
 import type { Draft, MyProduct } from '@/src/domain/records';
-
-import type { RegisterProductBase } from './register/types';
 import { findRecord, getRecords, saveRecord } from '@/src/stores/records';
+import { useSession } from '@/src/stores/session';
 
 import { buildRegisterLinkedProduct } from './myProducts';
+import type { RegisterProductBase } from './register/types';
 
 /** Saves `draft` and returns the stored record. */
 export async function saveMyProduct(draft: Draft<MyProduct>): Promise<MyProduct> {
@@ -13,9 +14,14 @@ export async function saveMyProduct(draft: Draft<MyProduct>): Promise<MyProduct>
   return product;
 }
 
-/** Returns the user's product for `summary.registerId`, and saves one if there is none. */
+/**
+ * Returns the user's product for `summary.registerId`, and saves one if there is none. Its id is
+ * derived, so adding it on two offline devices, or again after a deletion, yields one record that
+ * every purchase and treatment refers to.
+ */
 export async function addRegisterProduct(summary: RegisterProductBase): Promise<MyProduct> {
+  const newId = await deriveId(`${useSession.getState().userId}/products/${summary.registerId}`);
   const { products } = getRecords();
   const existingProduct = products.find(({ registerId }) => registerId === summary.registerId);
-  return existingProduct ?? saveMyProduct(buildRegisterLinkedProduct(summary, products));
+  return existingProduct ?? saveMyProduct(buildRegisterLinkedProduct(summary, products, newId));
 }

@@ -23,3 +23,9 @@ test('accepts free text as the reason', async () => {
 
   expect(await screen.findByRole('button', { name: /^Agrofag.*przerzedzanie/i })).toBeOnTheScreen();
 });
+
+test('offers a narrower name than the listed group as free text', async () => {
+  await searchInPicker('mszyca grochowa');
+
+  expect(await screen.findByText('Wpisz „mszyca grochowa”')).toBeOnTheScreen();
+});

@@ -10,7 +10,7 @@ import { ListRow } from '@/src/components/ListRow';
 import { Sheet } from '@/src/components/overlays/Sheet';
 import { RowList } from '@/src/components/RowList';
 import { useFormatter } from '@/src/core/formatter';
-import { capitalizeText, matchesQuery } from '@/src/core/text';
+import { capitalizeText, matchesQuery, normalizeName } from '@/src/core/text';
 import { findThreatById, findThreatByName, searchThreats } from '@/src/domain/threats';
 import { useEntries } from '@/src/stores/records';
 
@@ -41,6 +41,10 @@ function OpenThreatPickerSheet({
   const entries = useEntries();
   const [query, setQuery] = useState('');
   const typedName = query.trim();
+  // A narrower name, such as one species of aphid, stays available as free text.
+  const isFreeTextOffered =
+    typedName !== '' &&
+    normalizeName(findThreatByName(typedName)?.name ?? '') !== normalizeName(typedName);
 
   const matches = searchThreats(query, language).map(({ id, name }) => ({ threatId: id, name }));
   const isMatch = ({ threatId, name }: ThreatChoice): boolean =>
@@ -93,7 +97,7 @@ function OpenThreatPickerSheet({
         ]}
         getRowKey={getChoiceKey}
         renderRow={renderChoice}
-        footer={typedName !== '' && !findThreatByName(typedName) && freeTextRow}
+        footer={isFreeTextOffered && freeTextRow}
       />
     </Sheet>
   );

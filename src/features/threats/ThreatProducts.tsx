@@ -3,11 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '@/src/components/Card';
-import { Chip, ChipRow } from '@/src/components/Chip';
 import { Column, Section } from '@/src/components/layout/Section';
 import { Notice } from '@/src/components/Notice';
 import { joinDetails } from '@/src/core/text';
 import { listGroupMembers, listRegisterNames, type Threat } from '@/src/domain/threats';
+import { CropScopeChips } from '@/src/features/products/CropScopeChips';
 import { RegisterRow } from '@/src/features/products/register/RegisterRow';
 import {
   EditionNote,
@@ -42,20 +42,7 @@ export function ThreatProducts({ threat }: { threat: Threat }): ReactNode {
     <Section title={joinDetails([t('threats.detail.products'), count > 0 && String(count)])}>
       <Column>
         {myCrops.length > 0 && !hasNoMyCropProducts && (
-          <ChipRow>
-            <Chip
-              role="radio"
-              label={t('products.uses.myCrops')}
-              isSelected={!isAllSelected}
-              onPress={() => setIsAllSelected(false)}
-            />
-            <Chip
-              role="radio"
-              label={t('products.uses.all')}
-              isSelected={isAllSelected}
-              onPress={() => setIsAllSelected(true)}
-            />
-          </ChipRow>
+          <CropScopeChips isAllSelected={isAllSelected} onChange={setIsAllSelected} />
         )}
         <OfflineNotice search={search} />
         {result && !result.isOffline && hasNoMyCropProducts && (

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/src/components/Button';
 import { Card, Divider } from '@/src/components/Card';
-import { Chip, ChipRow } from '@/src/components/Chip';
 import { Column, Section } from '@/src/components/layout/Section';
 import { Notice } from '@/src/components/Notice';
 import { Text } from '@/src/components/Text';
@@ -11,6 +10,7 @@ import { useFormatter } from '@/src/core/formatter';
 import { formatCropName } from '@/src/domain/crops';
 import type { MyProduct, RegisterProduct } from '@/src/domain/records';
 
+import { CropScopeChips } from '../CropScopeChips';
 import { LabelValueRows } from '../LabelValueRows';
 import { findLabelValues } from '../myProducts';
 import { useMyCrops } from '../useMyCrops';
@@ -82,20 +82,7 @@ export function UsesSection(props: UsesSectionProps): ReactNode {
     <Section title={t('products.uses.title')}>
       <Column>
         {myGroups.length > 0 && myGroups.length < allGroups.length && (
-          <ChipRow>
-            <Chip
-              role="radio"
-              label={t('products.uses.myCrops')}
-              isSelected={!isAllSelected}
-              onPress={() => setIsAllSelected(false)}
-            />
-            <Chip
-              role="radio"
-              label={t('products.uses.all')}
-              isSelected={isAllSelected}
-              onPress={() => setIsAllSelected(true)}
-            />
-          </ChipRow>
+          <CropScopeChips isAllSelected={isAllSelected} onChange={setIsAllSelected} />
         )}
         {allGroups.length === 0 && <Notice message={t('products.uses.none')} />}
         {allGroups.length > 0 && myCrops.length > 0 && myGroups.length === 0 && (

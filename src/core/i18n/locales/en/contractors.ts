@@ -28,7 +28,8 @@ export const contractors = {
   deletion: {
     title: 'Delete the contractor “{{name}}”?',
     message:
-      'Their entries stay in the journal. Treatments keep the contractor’s name, and other entries lose it.',
+      'Their entries stay in the journal and keep the name. Field work keeps it in its notes.',
+    note: 'Contractor: {{name}}',
     deleted: 'Contractor deleted',
   },
 };

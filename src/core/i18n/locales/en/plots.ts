@@ -92,7 +92,7 @@ export const plots = {
   },
   deletion: {
     title: 'Delete “{{name}}”?',
-    message: 'It has no entries. Deleting cannot be undone.',
+    message: 'The journal will not change. Deleting cannot be undone.',
     quarters: 'Its quarters go too: {{names}}.',
     deleted: '“{{name}}” deleted',
     blockedTitle: '“{{name}}” cannot be deleted',

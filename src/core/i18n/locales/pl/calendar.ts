@@ -7,7 +7,7 @@ export const calendar = {
   selected: 'wybrany dzień',
   emptyDay: {
     title: 'Brak wpisów w tym dniu',
-    past: 'Możesz uzupełnić go także później.',
+    past: 'Możesz dodać wpis z datą wsteczną.',
     future: 'Zaplanuj zabieg albo inną pracę.',
   },
 };

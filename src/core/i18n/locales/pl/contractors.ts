@@ -28,7 +28,8 @@ export const contractors = {
   deletion: {
     title: 'Usunąć wykonawcę „{{name}}”?',
     message:
-      'Wpisy zostaną w dzienniku. Zabiegi zachowają nazwę wykonawcy, a pozostałe wpisy ją stracą.',
+      'Wpisy zostaną w dzienniku i zachowają nazwę wykonawcy. W pracach polowych trafi ona do notatek.',
+    note: 'Wykonawca: {{name}}',
     deleted: 'Wykonawca usunięty',
   },
 };

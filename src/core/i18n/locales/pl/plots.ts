@@ -50,7 +50,7 @@ export const plots = {
     parcelExample: 'np. 141201_1.0001.1867/2',
     parcelHint: 'Każdą działkę wpisz w osobnym wierszu.',
     parcelWarning:
-      'Nietypowy zapis: {{parcelIds}}. Pełny identyfikator wygląda tak: 141201_1.0001.1867/2. Możesz zapisać mimo to.',
+      'Nietypowy zapis: {{parcelIds}}. Pełny identyfikator wygląda tak: 141201_1.0001.1867/2. Mimo to możesz zapisać pole.',
     parcelLimit: 'Wpisz najwyżej {{limit}} działek, każdą w osobnym wierszu.',
     aidExample: 'np. A1',
     eppoExample: 'np. MABSD',
@@ -73,7 +73,7 @@ export const plots = {
     titleMultiple: 'Wybierz pola',
     selectAll: 'Zaznacz wszystkie',
     deselectAll: 'Odznacz wszystkie',
-    empty: 'Nie ma jeszcze pól do wyboru.',
+    empty: 'Nie ma jeszcze pól do wyboru',
   },
   page: {
     quarters: 'Kwatery',
@@ -86,8 +86,8 @@ export const plots = {
     action: 'Zarchiwizuj',
     confirmTitle: 'Zarchiwizować „{{name}}”?',
     confirmMessage:
-      'Zniknie z listy pól, a wpisy zostaną w dzienniku i ewidencji. Przywrócisz je w każdej chwili.',
-    archived: '„{{name}}” jest w archiwum',
+      'Pole zniknie z listy, a jego wpisy zostaną w dzienniku i ewidencji. W każdej chwili możesz przywrócić je z archiwum.',
+    archived: 'Zarchiwizowano „{{name}}”',
     restore: 'Przywróć',
     restoreNamed: 'Przywróć „{{name}}”',
     restored: 'Przywrócono „{{name}}”',
@@ -96,20 +96,20 @@ export const plots = {
   },
   deletion: {
     title: 'Usunąć „{{name}}”?',
-    message: 'Nie ma tu żadnych wpisów. Usunięcia nie można cofnąć.',
+    message: 'Dziennik się nie zmieni. Usunięcia nie można cofnąć.',
     quarters: 'Znikną też kwatery: {{names}}.',
     deleted: 'Usunięto „{{name}}”',
     blockedTitle: 'Nie można usunąć „{{name}}”',
     blockedMessage:
-      'W dzienniku: {{entries}}. Zarchiwizuj, aby zachować historię, albo przenieś wpisy na inne pole.',
+      'To pole ma w dzienniku {{entries}}. Zarchiwizuj je, aby zachować historię, albo przenieś wpisy na inne pole.',
     blockedArchivedMessage:
-      'W dzienniku: {{entries}}. Zostaw w archiwum albo przenieś wpisy na inne pole.',
+      'To pole ma w dzienniku {{entries}}. Zostaw je w archiwum albo przenieś wpisy na inne pole.',
     reassign: 'Przenieś wpisy',
     targetTitle: 'Dokąd przenieść wpisy?',
-    reassignTitle: 'Przenieść {{entries}} do „{{target}}”?',
+    reassignTitle: 'Przenieść {{entries}} na pole „{{target}}”?',
     reassignMessage:
-      'Potem usuniemy „{{name}}”. Wykonane zabiegi zachowają w ewidencji dotychczasową nazwę pola, uprawę, działki i powierzchnię.',
+      'Pole „{{name}}” zostanie usunięte. Wykonane zabiegi zachowają w ewidencji dotychczasową nazwę pola, uprawę, działki i powierzchnię.',
     reassignConfirm: 'Przenieś i usuń',
-    reassigned: 'Wpisy są teraz w „{{target}}”',
+    reassigned: 'Przeniesiono wpisy na pole „{{target}}”',
   },
 };

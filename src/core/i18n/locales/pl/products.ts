@@ -101,7 +101,7 @@ export const products = {
   },
   labelValues: {
     title: 'Dane z etykiety',
-    hint: 'Wpisz raz, a Kroplik policzy termin zbioru i przypilnuje liczby zabiegów.',
+    hint: 'Wpisz raz, a Kroplik policzy termin zbioru i dopilnuje liczby zabiegów.',
     crop: 'Uprawa',
     phiDays: 'Karencja',
     maxApplications: 'Zabiegów w sezonie',
@@ -121,7 +121,7 @@ export const products = {
   },
   editor: {
     newTitle: 'Nowy środek',
-    editTitle: 'Edytuj środek',
+    editTitle: 'Edycja środka',
     kind: 'Rodzaj',
     name: 'Nazwa',
     nameExample: 'np. Saletra wapniowa',
