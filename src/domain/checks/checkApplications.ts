@@ -73,10 +73,10 @@ export function checkApplications(
         first.applicationCount -
         (second.maxApplications - second.applicationCount),
     );
-  const [worst] = counts;
-  if (worst && worst.applicationCount > worst.maxApplications)
-    return { status: 'warning', ...worst };
-  return worst && counts.length === treatedPlots.length
-    ? { status: 'ok', ...worst }
+  const [reportedCount] = counts;
+  if (reportedCount && reportedCount.applicationCount > reportedCount.maxApplications)
+    return { status: 'warning', ...reportedCount };
+  return reportedCount && counts.length === treatedPlots.length
+    ? { status: 'ok', ...reportedCount }
     : { status: 'unknown' };
 }

@@ -57,19 +57,21 @@ function useApplicationIndex(
 
 export function useLineChecks(line: CheckedLine, context: CheckContext): LineChecks {
   const { entryId, day, kind, useType, treatedPlots, crops, waterLHa, isRecorded } = context;
+  // The editor passes a new `line` on each keystroke; its fields let React Compiler keep the checks.
+  const { productRef, productName, permitNo, dose, doseUnit, reason = null } = line;
+  const identity = { productRef, productName, permitNo };
   const year = getYear(day);
   const plots = usePlots();
-  const product = findLineProduct(useMyProducts(), line);
-  const register = useLineRegisterProduct(line, product);
+  const product = findLineProduct(useMyProducts(), identity);
+  const register = useLineRegisterProduct(identity, product);
   const applicationIndex = useApplicationIndex(
     `${year}-01-01`,
     isRecorded ? day : `${year}-12-31`,
-    line.productRef,
+    productRef,
     product,
     entryId,
   );
   const { registerProduct } = register;
-  const reason = line.reason ?? null;
   const sources = { product, registerProduct, reason };
   const canCheckUses = registerProduct && crops.length > 0;
   return {
@@ -81,9 +83,9 @@ export function useLineChecks(line: CheckedLine, context: CheckContext): LineChe
     permit: registerProduct && checkPermit(registerProduct, day),
     crop: canCheckUses ? checkCrop(registerProduct, crops, useType) : null,
     dose:
-      canCheckUses && line.dose
+      canCheckUses && dose
         ? checkDose(registerProduct, {
-            dose: { ...line, dose: line.dose },
+            dose: { dose, doseUnit, productName },
             waterLHa,
             crops,
             reason,

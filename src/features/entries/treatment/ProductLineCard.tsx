@@ -59,7 +59,9 @@ export function ProductLineCard({
   const checks = useLineChecks({ ...line, dose }, checkContext);
   const { product, registerProduct, registerId } = checks;
   const crops = listTreatedCrops(checkContext);
-  const offeredThreats = registerProduct ? listOfferedThreats(registerProduct, crops) : [];
+  const offeredThreats = registerProduct
+    ? listOfferedThreats(registerProduct, checkContext.crops)
+    : [];
   const totalText = dose && formatTotalAmount({ ...line, dose }, extent, language);
   const details = joinDetails([line.permitNo, line.reason && formatReason(line.reason, language)]);
   const closeSheet = (): void => setOpenSheet(null);

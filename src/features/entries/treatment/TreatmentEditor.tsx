@@ -1,51 +1,28 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { useFormatter } from '@/src/core/formatter';
 import { joinDetails } from '@/src/core/text';
 import { getTreatmentHarvestDate } from '@/src/domain/checks/harvestDates';
 import { getTreatmentExtent } from '@/src/domain/doses';
-import type { RegisterProduct } from '@/src/domain/records';
-import { listCoveredCrops, listTreatedCrops } from '@/src/domain/treatments/treatedPlots';
-import { getProductQueryKey } from '@/src/features/products/register/registerQueries';
-import { useContractors, useMyProducts, usePlots } from '@/src/stores/records';
+import { listTreatedCrops } from '@/src/domain/treatments/treatedPlots';
 
 import { TreatmentHarvestNotice } from '../checks/HarvestNotices';
 import type { EntryEditorProps } from '../editor/EntryEditorProps';
 import { EntryEditorScreen } from '../editor/EntryEditorScreen';
 import { resolveEntryDate } from '../editor/entryValues';
 import { useEntryForm } from '../editor/useEntryForm';
-import { useEntrySettings } from '../useEntrySettings';
-import {
-  buildProductLines,
-  buildTreatedPlots,
-  buildTreatmentEntry,
-  type TreatmentContext,
-} from './buildTreatmentEntry';
+import { buildProductLines, buildTreatmentEntry } from './buildTreatmentEntry';
 import { ProductLinesSection } from './ProductLinesSection';
 import { TreatedPlotsSection } from './TreatedPlotsSection';
 import { TreatmentDetailFields } from './TreatmentDetailFields';
 import { getTreatmentValues, parsePositiveInput, treatmentSchema } from './treatmentValues';
+import { useCheckContext, useTreatmentContext } from './useTreatmentContext';
 
 export function TreatmentEditor(props: EntryEditorProps): ReactNode {
   const { draft, original } = props;
   const formatter = useFormatter();
-  // Fixed at mount: a unit change synced from another device must not reinterpret the typed areas.
-  const [areaUnit] = useState(useEntrySettings().areaUnit);
-  const plots = usePlots();
-  const products = useMyProducts();
-  const contractors = useContractors();
-  const queryClient = useQueryClient();
-  const context: TreatmentContext = {
-    draft,
-    original,
-    areaUnit,
-    plots,
-    products,
-    contractors,
-    findRegisterProduct: (registerId) =>
-      queryClient.getQueryData<RegisterProduct>(getProductQueryKey(registerId)) ?? null,
-  };
+  const context = useTreatmentContext(props);
+  const { areaUnit, plots, products, contractors } = context;
   const form = useEntryForm({
     initialValues: getTreatmentValues(draft, plots, areaUnit, formatter),
     schema: treatmentSchema,
@@ -53,17 +30,15 @@ export function TreatmentEditor(props: EntryEditorProps): ReactNode {
   });
 
   const { values } = form;
-  const { status, plotIds, treatedAreas, treatedQuantityUnit } = values;
+  const checkContext = useCheckContext(values, context);
+  const { treatedPlots, waterLHa } = checkContext;
   const entryDate = resolveEntryDate(draft, values);
-  const treatedPlots = buildTreatedPlots({ status, plotIds, treatedAreas }, context);
-  const crops = listTreatedCrops({ treatedPlots });
-  const isRecorded = original?.status === 'done' && status === 'done';
-  const waterLHa = parsePositiveInput(values.waterLHa);
+  const crops = listTreatedCrops(checkContext);
   const extent = getTreatmentExtent({
     treatedPlots,
     waterLHa,
     treatedQuantity: parsePositiveInput(values.treatedQuantity),
-    treatedQuantityUnit,
+    treatedQuantityUnit: values.treatedQuantityUnit,
   });
   const productLines = buildProductLines(values, crops, context);
   const harvestDate = getTreatmentHarvestDate(
@@ -92,16 +67,7 @@ export function TreatmentEditor(props: EntryEditorProps): ReactNode {
         draft={draft}
         storedLines={productLines}
         extent={extent}
-        checkContext={{
-          entryId: draft.id,
-          day: values.day,
-          kind: values.kind,
-          useType: values.useType,
-          treatedPlots,
-          crops: isRecorded ? crops : listCoveredCrops(treatedPlots, plots),
-          waterLHa,
-          isRecorded,
-        }}
+        checkContext={checkContext}
       />
       <TreatmentHarvestNotice harvestDate={harvestDate} />
       <TreatmentDetailFields
