@@ -78,7 +78,7 @@ captureScreen('export-progress', async ({ page }) => {
   // The export stays in progress while the request for the XLSX library is unanswered.
   await page.route('**/xlsx*.js', () => undefined);
   await page.getByRole('button', { name: 'Pobierz plik' }).click();
-  await page.getByText('Tworzę plik…').waitFor();
+  await page.getByText('Tworzenie pliku…').waitFor();
 });
 
 captureScreen('export-failed', async ({ page }) => {

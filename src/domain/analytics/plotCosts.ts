@@ -18,6 +18,7 @@ export type UnitPrices = ReadonlyMap<string, ReadonlyMap<Measure, Decimal>>;
 export interface PlotCost {
   plot: Plot;
   totalPln: Decimal;
+  /** Unrounded, so that it can be converted to another area unit. */
   perHectarePln: Decimal;
 }
 
@@ -109,7 +110,7 @@ export function calculatePlotCosts(
   const plots = [...totals].flatMap(([plotId, total]): PlotCost[] => {
     const plot = plotsById.get(plotId);
     if (!plot) return [];
-    const perHectarePln = total.dividedBy(plot.areaHa).toDecimalPlaces(2);
+    const perHectarePln = total.dividedBy(plot.areaHa);
     return [{ plot, totalPln: total.toDecimalPlaces(2), perHectarePln }];
   });
   return {

@@ -15,12 +15,12 @@ const gala = buildPlot({ name: 'Gala', areaHa: '1', parentId: orchard.id });
 const ligol = buildPlot({ name: 'Ligol', areaHa: '3', parentId: orchard.id });
 const score = buildMyProduct({ id: 'score-250-ec' });
 
-function analyze({ entries = [], purchases = [] }) {
+function analyzeRecords({ entries = [], purchases = [], products = [score] }) {
   const records = {
     entries: entries.sort(compareEntries),
     purchases: purchases.sort((first, second) => second.date.localeCompare(first.date)),
     plots: [orchard, gala, ligol],
-    products: [score],
+    products,
   };
   return analyzeSeason(records, 2027);
 }
@@ -44,13 +44,15 @@ describe('spending', () => {
       buildPurchase({ date: '2027-05-02', pricePln: '50' }),
     ];
 
-    expect(analyze({ purchases }).spending.monthlyPln.join()).toBe('0,0,100,0,50,0,0,0,0,0,0,0');
+    expect(analyzeRecords({ purchases }).spending.monthlyPln.join()).toBe(
+      '0,0,100,0,50,0,0,0,0,0,0,0',
+    );
   });
 
   test('is summed as decimals', () => {
     const purchases = [buildPurchase({ pricePln: '0.1' }), buildPurchase({ pricePln: '0.2' })];
 
-    expect(analyze({ purchases }).spending.totalPln.toString()).toBe('0.3');
+    expect(analyzeRecords({ purchases }).spending.totalPln.toString()).toBe('0.3');
   });
 
   test('lists the product with the highest total first', () => {
@@ -60,7 +62,7 @@ describe('spending', () => {
       buildPurchase({ pricePln: '60' }),
     ];
 
-    const { products } = analyze({ purchases }).spending;
+    const { products } = analyzeRecords({ purchases }).spending;
 
     expect(products.map(({ name, totalPln }) => `${name} ${totalPln}`)).toEqual([
       'Score 250 EC 120',
@@ -68,8 +70,22 @@ describe('spending', () => {
     ]);
   });
 
+  test('joins two copies of one register product', () => {
+    const products = [
+      buildMyProduct({ registerId: 'score' }),
+      buildMyProduct({ registerId: 'score' }),
+    ];
+    const purchases = products.map(({ id }) => buildPurchase({ productRef: id }));
+
+    const { spending } = analyzeRecords({ products, purchases });
+
+    expect(spending.products.map(({ totalPln }) => `${totalPln}`)).toEqual(['200']);
+  });
+
   test('of 31 December belongs to the previous season', () => {
-    const { spending, previous } = analyze({ purchases: [buildPurchase({ date: '2026-12-31' })] });
+    const { spending, previous } = analyzeRecords({
+      purchases: [buildPurchase({ date: '2026-12-31' })],
+    });
 
     expect([`${spending.totalPln}`, `${previous.spending.totalPln}`]).toEqual(['0', '100']);
   });
@@ -77,7 +93,7 @@ describe('spending', () => {
 
 describe('treatment counts', () => {
   test('count one treatment of two quarters once for their plot', () => {
-    const { treatmentCounts } = analyze({ entries: [buildTreatment([gala, ligol])] });
+    const { treatmentCounts } = analyzeRecords({ entries: [buildTreatment([gala, ligol])] });
 
     expect(treatmentCounts).toMatchObject([{ plot: { name: 'Sad' }, count: 1 }]);
   });
@@ -85,7 +101,7 @@ describe('treatment counts', () => {
   test('count a treatment of the whole plot for each quarter', () => {
     const entries = [buildTreatment([orchard]), buildTreatment([gala])];
 
-    expect(analyze({ entries }).treatmentCounts[0].quarters).toMatchObject([
+    expect(analyzeRecords({ entries }).treatmentCounts[0].quarters).toMatchObject([
       { plot: { name: 'Gala' }, count: 2 },
       { plot: { name: 'Ligol' }, count: 1 },
     ]);
@@ -94,14 +110,14 @@ describe('treatment counts', () => {
   test('leave out planned treatments', () => {
     const entries = [buildTreatment([orchard], {}, { status: 'planned' })];
 
-    expect(analyze({ entries }).treatmentCounts).toEqual([]);
+    expect(analyzeRecords({ entries }).treatmentCounts).toEqual([]);
   });
 });
 
 test('harvests add kilograms and tonnes, and keep boxes apart', () => {
   const entries = [buildHarvest('1.2', 't'), buildHarvest('300', 'kg'), buildHarvest('40', 'box')];
 
-  const { harvests } = analyze({ entries });
+  const { harvests } = analyzeRecords({ entries });
 
   expect(harvests.map(({ quantity, unit }) => `${quantity} ${unit}`)).toEqual([
     '1500 kg',
@@ -116,7 +132,7 @@ describe('plot costs', () => {
       buildPurchase({ quantity: '3000', unit: 'ml', pricePln: '300' }),
     ];
 
-    const analytics = analyze({ purchases, entries: [buildTreatment([ligol])] });
+    const analytics = analyzeRecords({ purchases, entries: [buildTreatment([ligol])] });
 
     expect(getCosts(analytics)).toEqual([['Sad', '75', '18.75']]);
   });
@@ -128,9 +144,17 @@ describe('plot costs', () => {
       buildPurchase({ date: '2028-04-01', pricePln: '900' }),
     ];
 
-    const analytics = analyze({ purchases, entries: [buildTreatment([orchard])] });
+    const analytics = analyzeRecords({ purchases, entries: [buildTreatment([orchard])] });
 
     expect(getCosts(analytics)).toEqual([['Sad', '80', '20']]);
+  });
+
+  test('include a treatment without snapshots', () => {
+    const entries = [buildTreatment([orchard, gala], { treatedPlots: [] })];
+
+    expect(getCosts(analyzeRecords({ purchases: [buildPurchase()], entries }))).toEqual([
+      ['Sad', '80', '20'],
+    ]);
   });
 
   test('include a treatment measured in cubic metres', () => {
@@ -140,13 +164,13 @@ describe('plot costs', () => {
       productLines: [buildProductLine({ dose: '2', doseUnit: 'ml/m3' })],
     });
 
-    const analytics = analyze({ purchases: [buildPurchase()], entries: [fumigation] });
+    const analytics = analyzeRecords({ purchases: [buildPurchase()], entries: [fumigation] });
 
     expect(getCosts(analytics)).toEqual([['Sad', '100', '25']]);
   });
 
   test('name the products that have no price', () => {
-    const { plotCosts } = analyze({ entries: [buildTreatment([orchard])] });
+    const { plotCosts } = analyzeRecords({ entries: [buildTreatment([orchard])] });
 
     expect(plotCosts).toMatchObject({ plots: [], unpricedProductNames: ['Score 250 EC'] });
   });
@@ -155,7 +179,7 @@ describe('plot costs', () => {
     const productLines = [buildProductLine({ doseUnit: 'ml/100l' })];
     const entries = [buildTreatment([orchard], { waterLHa: null, productLines })];
 
-    const { plotCosts } = analyze({ purchases: [buildPurchase()], entries });
+    const { plotCosts } = analyzeRecords({ purchases: [buildPurchase()], entries });
 
     expect(plotCosts.unmeasuredProductNames).toEqual(['Score 250 EC']);
   });

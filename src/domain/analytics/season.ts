@@ -4,6 +4,7 @@ import { getYear } from '@/src/core/dates';
 import { findPartitionIndex, getEntriesInYear, getEntryDay } from '../entries';
 import type { Entry, MyProduct, Plot, Purchase } from '../records';
 import { indexProductsByRef } from '../stock/purchases';
+import { completeEntry } from '../treatments/treatedPlots';
 import { sumHarvests, type HarvestTotal } from './harvests';
 import { calculatePlotCosts, calculateUnitPrices, type PlotCosts } from './plotCosts';
 import { calculateSpending, getPurchasesInYear, type Spending } from './spending';
@@ -82,10 +83,13 @@ export function analyzeSeason(records: AnalyticsRecords, year: number): SeasonAn
   }
 
   const pricingPurchases = selectPricingPurchases(records.purchases, productsByRef, year);
+  const seasonEntries = getEntriesInYear(records.entries, year).map((entry) =>
+    completeEntry(entry, records.plots),
+  );
   return {
     ...calculateTotals(year),
     previous: calculateTotals(year - 1),
-    plotCosts: calculatePlotCosts(getEntriesInYear(records.entries, year), {
+    plotCosts: calculatePlotCosts(seasonEntries, {
       plotsById,
       productsByRef,
       unitPrices: calculateUnitPrices(pricingPurchases, productsByRef),

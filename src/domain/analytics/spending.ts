@@ -4,7 +4,7 @@ import type { MyProduct, Purchase } from '../records';
 
 export interface ProductSpending {
   productRef: string;
-  /** Null when the product is deleted and the purchase has no snapshot of its name. */
+  /** Null when the product is not in My products and no purchase has a snapshot of its name. */
   name: string | null;
   totalPln: Decimal;
 }
@@ -34,10 +34,11 @@ export function calculateSpending(
     monthlyPln[monthIndex] = pricePln.plus(monthlyPln[monthIndex] ?? 0);
     const product = productsByRef.get(purchase.productRef);
     const productRef = product?.id ?? purchase.productRef;
+    const previous = products.get(productRef);
     products.set(productRef, {
       productRef,
-      name: product?.name ?? purchase.productName ?? null,
-      totalPln: pricePln.plus(products.get(productRef)?.totalPln ?? 0),
+      name: product?.name || previous?.name || purchase.productName || null,
+      totalPln: pricePln.plus(previous?.totalPln ?? 0),
     });
   }
   return {

@@ -1,12 +1,17 @@
 /** The journal export: every entry type and status, with one row per product of a treatment. */
 import type { Formatter } from '@/src/core/formatter';
 import type { exporting } from '@/src/core/i18n/locales/pl/exporting';
-import { sumDecimals } from '@/src/core/decimal';
 
 import { calculateTotalAmount, getTreatmentExtent } from '../doses';
 import { getEntryDay, getEntryTime } from '../entries';
 import type { Entry, TreatedPlot } from '../records';
-import { getContractorName, getExportedPlots, getReason, type ExportScope } from './scope';
+import {
+  calculateQuantityShare,
+  getContractorName,
+  getExportedPlots,
+  getReason,
+  type ExportScope,
+} from './scope';
 import { defineColumn, type ColumnDefinition, type TableDefinition } from './table';
 
 type JournalLabels = typeof exporting.journalTable;
@@ -34,12 +39,15 @@ function joinCrops(plots: readonly TreatedPlot[]): string {
 function listActivities(entry: Entry, plots: TreatedPlot[], labels: JournalLabels): Activity[] {
   const { treatment, fieldWork, harvest } = entry;
   if (treatment) {
-    const extent = getTreatmentExtent({ ...treatment, treatedPlots: plots });
-    const areaHa = plots.length ? sumDecimals(plots.map((plot) => plot.areaHa)) : undefined;
+    const extent = getTreatmentExtent({
+      ...treatment,
+      treatedPlots: plots,
+      treatedQuantity: calculateQuantityShare(treatment, plots),
+    });
     const shared = {
       typeLabel: labels.types[treatment.kind],
       crop: joinCrops(plots),
-      areaHa: areaHa?.toString(),
+      areaHa: extent.areaHa?.toString(),
     };
     if (treatment.productLines.length === 0) return [shared];
     return treatment.productLines.map((line) => {

@@ -1,6 +1,7 @@
 /** What the statutory record still lacks, and the record in which to enter it. */
-import { getDoseBasis, inferMeasure } from '../doses';
+import { normalizeDose } from '../doses';
 import type { Entry, ProductLine, TreatedPlot, TreatmentDetail } from '../records';
+import { getLineRegisterId } from '../treatments/lineProducts';
 import { getExportedPlots, getPermitNo, getReason, type ExportScope } from './scope';
 
 export type MissingField =
@@ -10,12 +11,15 @@ export type MissingField =
   | 'reason'
   | 'waterRate'
   | 'doseUnit'
+  | 'doseBasis'
   | 'treatedQuantity'
-  | 'plot';
+  | 'plot'
+  | 'product'
+  | 'treatmentKind';
 
 /** A value entered in a plot or a product completes every treatment that lacks it. */
-export interface GapTarget {
-  kind: 'plots' | 'products' | 'entries';
+interface GapTarget {
+  kind: 'plots' | 'products' | 'register' | 'entries';
   id: string;
   /** The plot or product that lacks the value. */
   name: string;
@@ -56,11 +60,32 @@ function findPlotGaps(treatedPlot: TreatedPlot, entry: Entry, scope: ExportScope
   return gaps;
 }
 
-function lacksTreatedQuantity(line: ProductLine, treatment: TreatmentDetail): boolean {
-  const basis = getDoseBasis(line.doseUnit);
+/** Returns what keeps the dose from being recorded in l or kg per unit of the treated size. */
+function findDoseGap(line: ProductLine, treatment: TreatmentDetail): MissingField | null {
+  const { basis, measure } = normalizeDose(line, treatment.waterLHa);
   const unit = treatment.treatedQuantity ? treatment.treatedQuantityUnit : null;
-  if (basis === 'm3') return unit !== 'm3';
-  return basis === '100kg' && unit !== 'kg' && unit !== 't';
+  const hasSeedWeight = unit === 'kg' || unit === 't';
+  const isPerArea = basis === 'ha' || basis === 'waterL';
+  if (isPerArea && (treatment.useType === 'seed' || hasSeedWeight || unit === 'm3')) {
+    return 'doseBasis';
+  }
+  if (basis === 'waterL') return 'waterRate';
+  if (measure === 'lOrKg') return 'doseUnit';
+  if (basis === 'm3' && unit !== 'm3') return 'treatedQuantity';
+  return basis === '100kg' && !hasSeedWeight ? 'treatedQuantity' : null;
+}
+
+/** A fertiliser or an adjuvant has no permit and needs no reason. */
+function isProtectionProduct(line: ProductLine, scope: ExportScope): boolean {
+  return (scope.productsByRef.get(line.productRef)?.kind ?? 'ppp') === 'ppp';
+}
+
+/** Adding a register product to My products stores its permit number. */
+function findPermitTarget(line: ProductLine, scope: ExportScope): GapTarget | null {
+  const product = scope.productsByRef.get(line.productRef);
+  if (product) return { kind: 'products', id: product.id, name: product.name };
+  const registerId = getLineRegisterId(line, null);
+  return registerId ? { kind: 'register', id: registerId, name: line.productName } : null;
 }
 
 function findLineGaps(
@@ -70,31 +95,18 @@ function findLineGaps(
   scope: ExportScope,
 ): Gap[] {
   const entryTarget: GapTarget = { kind: 'entries', id: entry.id, name: line.productName };
-  const gaps: Gap[] = [];
-  const product = scope.productsByRef.get(line.productRef);
-  // A fertiliser or an adjuvant in the tank mix has no permit and needs no entry in the record.
-  if (product && product.kind !== 'ppp') return gaps;
+  const doseField = findDoseGap(line, treatment);
+  const gaps: Gap[] = doseField ? [{ field: doseField, target: entryTarget }] : [];
+  if (!isProtectionProduct(line, scope)) return gaps;
   if (!getPermitNo(line, scope)) {
-    gaps.push({
-      field: 'permitNo',
-      target: product ? { kind: 'products', id: product.id, name: product.name } : entryTarget,
-    });
+    gaps.push({ field: 'permitNo', target: findPermitTarget(line, scope) ?? entryTarget });
   }
   if (!getReason(line, treatment)) gaps.push({ field: 'reason', target: entryTarget });
-  if (getDoseBasis(line.doseUnit) === 'waterL' && !treatment.waterLHa) {
-    gaps.push({ field: 'waterRate', target: entryTarget });
-  }
-  if (line.doseUnit === '%' && inferMeasure(line.productName) === 'lOrKg') {
-    gaps.push({ field: 'doseUnit', target: entryTarget });
-  }
-  if (lacksTreatedQuantity(line, treatment)) {
-    gaps.push({ field: 'treatedQuantity', target: entryTarget });
-  }
   return gaps;
 }
 
 function findEntryGaps(entry: Entry, scope: ExportScope): Gap[] {
-  const { treatment } = entry;
+  const { id, treatment } = entry;
   if (!treatment) return [];
   const plots = getExportedPlots(entry, scope);
   const gaps = [
@@ -103,9 +115,24 @@ function findEntryGaps(entry: Entry, scope: ExportScope): Gap[] {
   ];
   if (plots.length === 0) {
     const name = treatment.productLines.map(({ productName }) => productName).join(' + ');
-    gaps.push({ field: 'plot', target: { kind: 'entries', id: entry.id, name } });
+    gaps.push({ field: 'plot', target: { kind: 'entries', id, name } });
+  }
+  if (treatment.productLines.length === 0) {
+    const name = plots.map((plot) => plot.name).join(', ');
+    gaps.push({ field: 'product', target: { kind: 'entries', id, name } });
   }
   return gaps;
+}
+
+/** The record leaves out a fertilising treatment, even one with a protection product in its tank. */
+function findTreatmentKindGap(entry: Entry, scope: ExportScope): ReadinessGap[] {
+  if (entry.status !== 'done') return [];
+  const line = entry.treatment?.productLines.find(
+    (item) => isProtectionProduct(item, scope) && getPermitNo(item, scope),
+  );
+  if (!line) return [];
+  const target: GapTarget = { kind: 'entries', id: entry.id, name: line.productName };
+  return [{ field: 'treatmentKind', target, entries: [entry] }];
 }
 
 /** `scope` must be that of a statutory export. */
@@ -122,10 +149,11 @@ export function assessReadiness(scope: ExportScope): Readiness {
       else if (entries.at(-1) !== entry) entries.push(entry);
     }
   }
+  const kindGaps = scope.excludedEntries.flatMap((entry) => findTreatmentKindGap(entry, scope));
   return {
-    treatmentCount: scope.entries.length,
+    treatmentCount: scope.entries.length + kindGaps.length,
     completeCount,
-    gaps: [...gapsByKey.values()].sort(
+    gaps: [...kindGaps, ...gapsByKey.values()].sort(
       (first, second) => second.entries.length - first.entries.length,
     ),
   };

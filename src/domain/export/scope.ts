@@ -1,6 +1,8 @@
 /** Which entries and plots an export covers, and the current records that complete snapshots. */
 import type { Day } from '@/src/core/dates';
+import { Decimal, sumDecimals } from '@/src/core/decimal';
 
+import { findLabelValue } from '../checks/labelValues';
 import { findCrop } from '../crops';
 import { getEntriesInRange } from '../entries';
 import { getOverlappingPlotIds } from '../ground';
@@ -15,6 +17,7 @@ import type {
 } from '../records';
 import { indexProductsByRef } from '../stock/purchases';
 import { findThreatById } from '../threats';
+import { completeEntry } from '../treatments/treatedPlots';
 
 export type ExportKind = 'statutory' | 'journal';
 
@@ -36,14 +39,18 @@ export interface ExportOptions {
 }
 
 export interface ExportScope {
-  /** Oldest first. */
+  /** Oldest first. Each treatment of a plot has `treatedPlots`. */
   entries: Entry[];
+  /** The entries of the same period and plots that this kind of export leaves out. */
+  excludedEntries: Entry[];
   /** The chosen plots with their parents and quarters, or null for every plot. */
   plotIds: ReadonlySet<string> | null;
   plotsById: ReadonlyMap<string, Plot>;
   productsByRef: ReadonlyMap<string, MyProduct>;
   contractorsById: ReadonlyMap<string, Contractor>;
 }
+
+const SHARE_SIGNIFICANT_DIGITS = 6;
 
 function isStatutoryTreatment({ status, treatment }: Entry): boolean {
   return status === 'done' && treatment?.kind === 'protection';
@@ -55,11 +62,14 @@ export function createExportScope(records: ExportRecords, options: ExportOptions
     ? new Set(chosenPlots.flatMap((plot) => [...getOverlappingPlotIds(plot, records.plots)]))
     : null;
   const entries = getEntriesInRange(records.entries, options.fromDay, options.toDay)
-    .filter((entry) => options.kind === 'journal' || isStatutoryTreatment(entry))
     .filter((entry) => !plotIds || entry.plotIds.some((plotId) => plotIds.has(plotId)))
+    .map((entry) => completeEntry(entry, records.plots))
     .reverse();
+  const isExported = (entry: Entry): boolean =>
+    options.kind === 'journal' || isStatutoryTreatment(entry);
   return {
-    entries,
+    entries: entries.filter(isExported),
+    excludedEntries: entries.filter((entry) => !isExported(entry)),
     plotIds,
     plotsById: new Map(records.plots.map((plot) => [plot.id, plot])),
     productsByRef: indexProductsByRef(records.products),
@@ -76,33 +86,60 @@ function completeTreatedPlot(snapshot: TreatedPlot, scope: ExportScope): Treated
   return {
     ...snapshot,
     parcelIds: [snapshot, plot, parent].find((source) => source?.parcelIds.length)?.parcelIds ?? [],
-    aidFieldLabel: snapshot.aidFieldLabel ?? plot?.aidFieldLabel ?? parent?.aidFieldLabel ?? null,
-    eppoCode: snapshot.eppoCode ?? plotEppoCode ?? findCrop(snapshot.crop)?.eppoCode ?? null,
+    aidFieldLabel: snapshot.aidFieldLabel || plot?.aidFieldLabel || parent?.aidFieldLabel || null,
+    eppoCode: snapshot.eppoCode || plotEppoCode || findCrop(snapshot.crop)?.eppoCode || null,
   };
 }
 
-/** Returns the entry's plots within the scope. An entry without snapshots uses the current plots. */
+/** Returns the entry's plots within the scope. Only a treatment has snapshots of them. */
 export function getExportedPlots(entry: Entry, scope: ExportScope): TreatedPlot[] {
-  const snapshots: TreatedPlot[] = entry.treatment?.treatedPlots.length
-    ? entry.treatment.treatedPlots
-    : entry.plotIds.flatMap((plotId) => {
-        const plot = scope.plotsById.get(plotId);
-        return plot ? [{ ...plot, plotId }] : [];
-      });
+  const snapshots: TreatedPlot[] =
+    entry.treatment?.treatedPlots ??
+    entry.plotIds.flatMap((plotId) => {
+      const plot = scope.plotsById.get(plotId);
+      return plot ? { ...plot, plotId } : [];
+    });
   return snapshots
     .filter(({ plotId }) => !scope.plotIds || scope.plotIds.has(plotId))
     .map((snapshot) => completeTreatedPlot(snapshot, scope));
 }
 
+/** Returns the part of `treatedQuantity` that belongs to `plots`, in proportion to their area. */
+export function calculateQuantityShare(
+  { treatedQuantity, treatedPlots }: TreatmentDetail,
+  plots: readonly TreatedPlot[],
+): string | null {
+  if (!treatedQuantity) return null;
+  if (plots.length === 0 || plots.length === treatedPlots.length) return treatedQuantity;
+  return new Decimal(treatedQuantity)
+    .times(sumDecimals(plots.map(({ areaHa }) => areaHa)))
+    .dividedBy(sumDecimals(treatedPlots.map(({ areaHa }) => areaHa)))
+    .toSignificantDigits(SHARE_SIGNIFICANT_DIGITS)
+    .toString();
+}
+
 export function getPermitNo(line: ProductLine, scope: ExportScope): string | null {
-  return line.permitNo ?? scope.productsByRef.get(line.productRef)?.permitNo ?? null;
+  return line.permitNo || scope.productsByRef.get(line.productRef)?.permitNo || null;
+}
+
+/** A line without an interval takes the one that the user has since typed from the label. */
+export function getPhiDays(
+  line: ProductLine,
+  plot: TreatedPlot | null,
+  scope: ExportScope,
+): number | null {
+  const product = scope.productsByRef.get(line.productRef) ?? null;
+  return (
+    line.phiDays ??
+    (plot && findLabelValue({ product, registerProduct: null }, plot.crop, 'phiDays'))
+  );
 }
 
 export function getReason(line: ProductLine, { threatId }: TreatmentDetail): string | null {
-  return line.reason ?? findThreatById(threatId)?.name ?? null;
+  return line.reason || findThreatById(threatId)?.name || null;
 }
 
 export function getContractorName(entry: Entry, scope: ExportScope): string | null {
   const contractor = entry.contractorId ? scope.contractorsById.get(entry.contractorId) : undefined;
-  return entry.treatment?.contractorName ?? contractor?.name ?? null;
+  return entry.treatment?.contractorName || contractor?.name || null;
 }

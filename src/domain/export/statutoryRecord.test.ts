@@ -1,30 +1,17 @@
+import { buildStatutoryRows } from '@/test/buildStatutoryRows';
 import {
   buildEntry,
-  buildMyProduct,
   buildPlot,
   buildProductLine,
   buildTreatedPlot,
   buildTreatment,
 } from '@/test/factories';
 
-import { compareEntries } from '../entries';
-import { createExportScope } from './scope';
-import { defineStatutoryTable } from './statutoryRecord';
-import { buildTable } from './table';
-
 const PARCEL_ID = '141201_1.0001.1867/2';
 const plot = buildPlot();
 
-/** Returns each row as an object keyed by column header. */
-async function buildRows({ entries, plots = [plot], products = [], ...options }) {
-  const scope = createExportScope(
-    { entries: entries.sort(compareEntries), plots, products, contractors: [] },
-    { kind: 'statutory', fromDay: '2027-01-01', toDay: '2027-12-31', plotIds: [], ...options },
-  );
-  const { columns, rows } = await buildTable(defineStatutoryTable(scope), scope.entries);
-  return rows.map((row) =>
-    Object.fromEntries(columns.map(({ header }, index) => [header, row[index]])),
-  );
+function buildRows(request) {
+  return buildStatutoryRows({ plots: [plot], ...request });
 }
 
 function buildSpray(line, detail = {}) {
@@ -144,6 +131,24 @@ describe('rows', () => {
 
     expect(rows.map((row) => row['Pole / kwatera']).sort()).toEqual(['Gala', 'Sad za domem']);
   });
+
+  test('a chosen plot includes treatments of its quarters', async () => {
+    const gala = buildPlot({ name: 'Gala', parentId: plot.id });
+    const otherPlot = buildPlot({ name: 'Wiśnie' });
+    const entries = [buildTreatment([gala, otherPlot])];
+
+    const rows = await buildRows({ entries, plots: [plot, gala, otherPlot], plotIds: [plot.id] });
+
+    expect(rows.map((row) => row['Pole / kwatera'])).toEqual(['Gala']);
+  });
+
+  test('a plot and its quarter give one row in a treatment without snapshots', async () => {
+    const plots = [plot, buildPlot({ name: 'Gala', parentId: plot.id })];
+
+    const rows = await buildRows({ entries: [buildTreatment(plots, { treatedPlots: [] })], plots });
+
+    expect(rows.map((row) => row['Pole / kwatera'])).toEqual(['Sad za domem']);
+  });
 });
 
 describe('dose and size', () => {
@@ -170,9 +175,31 @@ describe('dose and size', () => {
     expect(row['Wielkość obszaru']).toBe('0.8');
   });
 
-  test('seed for two plots is split by their areas', async () => {
+  test('a closed space without a typed size is exported in square metres', async () => {
+    const tunnel = buildPlot({ areaHa: '0.03' });
+    const entries = [buildTreatment([tunnel], { useType: 'closedSpace' })];
+
+    expect(await buildRows({ entries, plots: [tunnel] })).toMatchObject([
+      {
+        'Wielkość obszaru': '300',
+        'Jednostka obszaru': 'm²',
+        Dawka: '0.00002',
+        'Jednostka dawki': 'l/m²',
+      },
+    ]);
+  });
+
+  test.each([
+    ['with snapshots', {}],
+    ['without snapshots', { treatedPlots: [] }],
+  ])('seed for two plots %s is split by their areas', async (_name, snapshots) => {
     const plots = [buildPlot({ areaHa: '1' }), buildPlot({ areaHa: '3' })];
-    const detail = { useType: 'seed', treatedQuantity: '800', treatedQuantityUnit: 'kg' };
+    const detail = {
+      useType: 'seed',
+      treatedQuantity: '800',
+      treatedQuantityUnit: 'kg',
+      ...snapshots,
+    };
 
     const rows = await buildRows({ entries: [buildTreatment(plots, detail)], plots });
 
@@ -180,67 +207,5 @@ describe('dose and size', () => {
       '200 kg',
       '600 kg',
     ]);
-  });
-});
-
-describe('later changes', () => {
-  test('renaming the product and replanting the plot do not change the record', async () => {
-    const replantedPlot = {
-      ...plot,
-      name: 'Grusze',
-      crop: 'grusza',
-      eppoCode: 'PYUCO',
-      areaHa: '3',
-    };
-    const products = [
-      buildMyProduct({ id: 'score-250-ec', name: 'Nowa nazwa', permitNo: 'R-1/2027' }),
-    ];
-
-    const [row] = await buildRows({ entries: [buildSpray()], plots: [replantedPlot], products });
-
-    expect(row).toMatchObject({
-      'Pole / kwatera': 'Sad za domem',
-      'Wielkość obszaru': '2.5',
-      Uprawa: 'jabłoń',
-      'Kod EPPO': 'MABSD',
-      'Nazwa środka': 'Score 250 EC',
-      'Nr zezwolenia': 'R-100/2014',
-    });
-  });
-
-  test('a parcel id added to a plot fills the treatments of its quarters', async () => {
-    const quarter = buildPlot({ parentId: plot.id });
-    const plots = [{ ...plot, parcelIds: [PARCEL_ID] }, quarter];
-
-    const [row] = await buildRows({ entries: [buildTreatment([quarter])], plots });
-
-    expect(row['Identyfikator działki']).toBe(PARCEL_ID);
-  });
-
-  test('a changed parcel id does not replace the recorded one', async () => {
-    const entries = [buildTreatment([{ ...plot, parcelIds: [PARCEL_ID] }])];
-
-    const [row] = await buildRows({
-      entries,
-      plots: [{ ...plot, parcelIds: ['141201_1.0001.5'] }],
-    });
-
-    expect(row['Identyfikator działki']).toBe(PARCEL_ID);
-  });
-
-  test('the EPPO code of a replanted plot does not fill an older treatment', async () => {
-    const entries = [buildTreatment([{ ...plot, crop: 'Mieszanka własna', eppoCode: null }])];
-
-    const [row] = await buildRows({ entries });
-
-    expect(row['Kod EPPO']).toBeNull();
-  });
-
-  test('a permit number added to a product fills the treatments that had none', async () => {
-    const products = [buildMyProduct({ id: 'score-250-ec', permitNo: 'R-1/2027' })];
-
-    const [row] = await buildRows({ entries: [buildSpray({ permitNo: null })], products });
-
-    expect(row['Nr zezwolenia']).toBe('R-1/2027');
   });
 });

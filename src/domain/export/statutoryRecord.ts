@@ -1,13 +1,15 @@
 /** The plant protection record: one row per product and plot, always in Polish. */
-import { Decimal, sumDecimals } from '@/src/core/decimal';
+import { Decimal } from '@/src/core/decimal';
 
 import { normalizeDose, type DoseBasis, type Measure } from '../doses';
 import { getEntryDay, getEntryTime } from '../entries';
 import type { Entry, ProductLine, TreatedPlot, TreatmentDetail } from '../records';
 import {
+  calculateQuantityShare,
   getContractorName,
   getExportedPlots,
   getPermitNo,
+  getPhiDays,
   getReason,
   type ExportScope,
 } from './scope';
@@ -28,6 +30,7 @@ interface RecordItem {
   line: ProductLine;
   dose: Quantity;
   permitNo: string | null;
+  phiDays: number | null;
   reason: string | null;
 }
 
@@ -36,7 +39,7 @@ const USE_TYPE_LABELS = {
   closedSpace: 'w pomieszczeniu zamkniętym',
   seed: 'zaprawianie nasion',
 };
-const SIZE_UNIT_LABELS = { m2: 'm²', m3: 'm³', kg: 'kg', t: 't' };
+const SIZE_UNIT_LABELS = { ha: 'ha', m2: 'm²', m3: 'm³', kg: 'kg', t: 't' };
 const MEASURE_LABELS: Record<Measure, string> = {
   l: 'l',
   kg: 'kg',
@@ -49,29 +52,33 @@ const BASIS_LABELS: Record<Exclude<DoseBasis, 'waterL'>, string> = {
   '100kg': '100 kg',
 };
 const SQUARE_METRES_PER_HECTARE = 10_000;
-const SHARE_SIGNIFICANT_DIGITS = 6;
+
+/** A closed space whose size was not typed is recorded with the area of its plots. */
+function getSizeUnit(treatment: TreatmentDetail): keyof typeof SIZE_UNIT_LABELS {
+  const { treatedQuantity, treatedQuantityUnit, useType } = treatment;
+  if (treatedQuantity && treatedQuantityUnit) return treatedQuantityUnit;
+  return useType === 'closedSpace' ? 'm2' : 'ha';
+}
 
 /** A concentration without a water rate cannot be converted, and is exported as it was typed. */
 function getRecordedDose(line: ProductLine, treatment: TreatmentDetail): Quantity {
   const { value, measure, basis } = normalizeDose(line, treatment.waterLHa);
   if (basis === 'waterL') return { value: line.dose, unit: line.doseUnit.replace('100l', '100 l') };
-  if (basis === 'ha' && treatment.treatedQuantity && treatment.treatedQuantityUnit === 'm2') {
+  if (basis === 'ha' && getSizeUnit(treatment) === 'm2') {
     const perSquareMetre = value.dividedBy(SQUARE_METRES_PER_HECTARE);
     return { value: perSquareMetre.toString(), unit: `${MEASURE_LABELS[measure]}/m²` };
   }
   return { value: value.toString(), unit: `${MEASURE_LABELS[measure]}/${BASIS_LABELS[basis]}` };
 }
 
-/** A treated volume or seed weight is split between several plots in proportion to their areas. */
 function getTreatedSize(plot: TreatedPlot | null, treatment: TreatmentDetail): Quantity | null {
-  const { treatedQuantity, treatedQuantityUnit, treatedPlots } = treatment;
-  if (!treatedQuantity || !treatedQuantityUnit) return plot && { value: plot.areaHa, unit: 'ha' };
-  const unit = SIZE_UNIT_LABELS[treatedQuantityUnit];
-  if (!plot || treatedPlots.length <= 1) return { value: treatedQuantity, unit };
-  const share = new Decimal(treatedQuantity)
-    .times(plot.areaHa)
-    .dividedBy(sumDecimals(treatedPlots.map(({ areaHa }) => areaHa)));
-  return { value: share.toSignificantDigits(SHARE_SIGNIFICANT_DIGITS).toString(), unit };
+  const sizeUnit = getSizeUnit(treatment);
+  const unit = SIZE_UNIT_LABELS[sizeUnit];
+  const share = calculateQuantityShare(treatment, plot ? [plot] : []);
+  if (share && treatment.treatedQuantityUnit) return { value: share, unit };
+  if (!plot) return null;
+  if (sizeUnit === 'ha') return { value: plot.areaHa, unit };
+  return { value: new Decimal(plot.areaHa).times(SQUARE_METRES_PER_HECTARE).toString(), unit };
 }
 
 function formatLocation({ parcelIds, aidFieldLabel }: TreatedPlot): string {
@@ -98,6 +105,7 @@ function listRecordItems(entry: Entry, scope: ExportScope): RecordItem[] {
       contractorName,
       plot,
       size,
+      phiDays: getPhiDays(values.line, plot, scope),
       ...values,
     }));
   });
@@ -138,7 +146,7 @@ const COLUMNS: ColumnDefinition<RecordItem>[] = [
   define('Wykonawca', 'text', 26, 84, ({ contractorName }) => contractorName),
   define('Temperatura (°C)', 'number', 19, 62, ({ entry }) => entry.temperatureC),
   define('Wiatr (m/s)', 'number', 14, 'secondLine', ({ treatment }) => treatment.windMs),
-  define('Karencja (dni)', 'number', 16, 46, ({ line }) => line.phiDays?.toString()),
+  define('Karencja (dni)', 'number', 16, 46, ({ phiDays }) => phiDays?.toString()),
   define('Uwagi', 'text', 48, 110, ({ entry }) => entry.notes),
 ];
 

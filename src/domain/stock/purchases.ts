@@ -22,14 +22,30 @@ export function getPurchasedAmount(purchase: Pick<Purchase, 'quantity' | 'unit'>
   return { value: new Decimal(purchase.quantity).times(factor), measure };
 }
 
-/** Maps both forms of a `productRef`, the product's id and its register id, to the product. */
+/**
+ * Maps both forms of a `productRef`, the product's id and its register id, to the product. Two
+ * offline devices can each add one register product; all such copies map to the first of them.
+ */
 export function indexProductsByRef(products: readonly MyProduct[]): Map<string, MyProduct> {
   const productsByRef = new Map<string, MyProduct>();
   for (const product of products) {
-    productsByRef.set(product.id, product);
-    if (product.registerId) productsByRef.set(product.registerId, product);
+    const sharedRef = product.registerId || product.id;
+    const firstCopy = productsByRef.get(sharedRef) ?? product;
+    productsByRef.set(sharedRef, firstCopy).set(product.id, firstCopy);
   }
   return productsByRef;
+}
+
+/** Returns every `productRef` that names `product` or a copy of it. */
+export function listProductRefs(
+  { id, registerId }: MyProduct,
+  products: readonly MyProduct[],
+): string[] {
+  if (!registerId) return [id];
+  const copies = products.filter(
+    (product) => product.registerId === registerId && product.id !== id,
+  );
+  return [id, registerId, ...copies.map((copy) => copy.id)];
 }
 
 /** Resolves `lOrKg` to the measure in which the product was purchased. */

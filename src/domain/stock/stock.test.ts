@@ -26,13 +26,18 @@ function buildSpray(line, detail = {}, overrides = {}) {
   return buildTreatment([plot], { productLines, ...detail }, overrides);
 }
 
-function getStock(purchases, entries) {
-  const stock = calculateStock(product, purchases, updateUsage(EMPTY_USAGE, entries));
+function getStock(purchases, entries, products = [product]) {
+  return formatStock(
+    calculateStock(product, { products, purchases }, updateUsage(EMPTY_USAGE, entries, [plot])),
+  );
+}
+
+function formatStock(stock) {
   return stock.amounts?.map(({ value, measure }) => `${value} ${measure}`).join() ?? stock.status;
 }
 
 function getShortages(plan, purchases, entries = []) {
-  const usage = updateUsage(EMPTY_USAGE, entries);
+  const usage = updateUsage(EMPTY_USAGE, entries, [plot]);
   return findShortages(plan.treatment, { products: [product], purchases }, usage).map(
     ({ required, available }) => [required.value.toString(), available?.value.toString()],
   );
@@ -67,6 +72,19 @@ describe('calculateStock', () => {
 
   test('counts a treatment that refers to the register id', () => {
     const spray = buildSpray({ productRef: 'agrosar-r-12', dose: '1' });
+
+    expect(getStock([buildProductPurchase('5')], [spray])).toBe('2.5 l');
+  });
+
+  test('counts a treatment that refers to a copy of the register product', () => {
+    const copy = buildMyProduct({ registerId: 'agrosar-r-12' });
+    const spray = buildSpray({ productRef: copy.id, dose: '1' });
+
+    expect(getStock([buildProductPurchase('5')], [spray], [product, copy])).toBe('2.5 l');
+  });
+
+  test('takes the area of a treatment without snapshots from its plots', () => {
+    const spray = buildSpray({ dose: '1' }, { treatedPlots: [] });
 
     expect(getStock([buildProductPurchase('5')], [spray])).toBe('2.5 l');
   });
@@ -121,14 +139,21 @@ describe('findShortages', () => {
 });
 
 test('updating the usage gives the same stock as computing it from the start', () => {
-  const sprays = ['0.1', '0.25', '1', '3', '0.007', '12'].map((dose) => buildSpray({ dose }));
+  const sprays = ['0.1', '3', '0.007'].flatMap((dose) => [
+    buildSpray({ dose }),
+    buildSpray({ dose }, { treatedPlots: [] }),
+  ]);
   const purchases = [buildProductPurchase('100')];
 
   fc.assert(
     fc.property(fc.shuffledSubarray(sprays), fc.shuffledSubarray(sprays), (previous, next) => {
-      const usage = updateUsage(updateUsage(EMPTY_USAGE, previous), next);
+      const usage = updateUsage(
+        updateUsage(EMPTY_USAGE, previous, [{ ...plot, areaHa: '4' }]),
+        next,
+        [plot],
+      );
 
-      expect(`${calculateStock(product, purchases, usage).amounts[0].value} l`).toBe(
+      expect(formatStock(calculateStock(product, { products: [product], purchases }, usage))).toBe(
         getStock(purchases, next),
       );
     }),

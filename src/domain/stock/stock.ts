@@ -3,7 +3,12 @@ import { Decimal } from '@/src/core/decimal';
 
 import { calculateTotalAmount, getTreatmentExtent, type Amount, type Measure } from '../doses';
 import type { MyProduct, Purchase, TreatmentDetail } from '../records';
-import { getPurchasedAmount, indexProductsByRef, resolveMeasure } from './purchases';
+import {
+  getPurchasedAmount,
+  indexProductsByRef,
+  listProductRefs,
+  resolveMeasure,
+} from './purchases';
 import type { Usage } from './usage';
 
 export type Stock =
@@ -22,14 +27,18 @@ export interface Shortage {
   available: Amount | null;
 }
 
-const ZERO = new Decimal(0);
-
-function getProductRefs({ id, registerId }: MyProduct): string[] {
-  return registerId ? [id, registerId] : [id];
+interface StockRecords {
+  products: readonly MyProduct[];
+  purchases: readonly Purchase[];
 }
 
-function sumPurchases(product: MyProduct, purchases: readonly Purchase[]): Map<Measure, Decimal> {
-  const productRefs = getProductRefs(product);
+const ZERO = new Decimal(0);
+
+function sumPurchases(
+  product: MyProduct,
+  { products, purchases }: StockRecords,
+): Map<Measure, Decimal> {
+  const productRefs = listProductRefs(product, products);
   const totals = new Map<Measure, Decimal>();
   for (const purchase of purchases) {
     if (!productRefs.includes(purchase.productRef)) continue;
@@ -39,14 +48,10 @@ function sumPurchases(product: MyProduct, purchases: readonly Purchase[]): Map<M
   return totals;
 }
 
-export function calculateStock(
-  product: MyProduct,
-  purchases: readonly Purchase[],
-  usage: Usage,
-): Stock {
-  const balances = sumPurchases(product, purchases);
+export function calculateStock(product: MyProduct, records: StockRecords, usage: Usage): Stock {
+  const balances = sumPurchases(product, records);
   let isKnown = true;
-  for (const productRef of getProductRefs(product)) {
+  for (const productRef of listProductRefs(product, records.products)) {
     const productUsage = usage.byProductRef.get(productRef);
     if (productUsage?.unknownLineCount) isKnown = false;
     for (const [usedMeasure, used] of productUsage?.amounts ?? []) {
@@ -65,7 +70,7 @@ export function calculateStock(
 /** Returns the products that a planned treatment lacks. One never purchased is not tracked. */
 export function findShortages(
   treatment: TreatmentDetail,
-  records: { products: readonly MyProduct[]; purchases: readonly Purchase[] },
+  records: StockRecords,
   usage: Usage,
 ): Shortage[] {
   const productsByRef = indexProductsByRef(records.products);
@@ -75,7 +80,7 @@ export function findShortages(
     const product = productsByRef.get(line.productRef);
     const amount = calculateTotalAmount(line, extent);
     if (!product || !amount) continue;
-    const purchased = sumPurchases(product, records.purchases);
+    const purchased = sumPurchases(product, records);
     const measure = resolveMeasure(amount.measure, purchased);
     if (!purchased.has(measure)) continue;
     const key = `${product.id} ${measure}`;
@@ -83,7 +88,7 @@ export function findShortages(
     requirements.set(key, { product, required: { value, measure } });
   }
   return [...requirements.values()].flatMap(({ product, required }): Shortage[] => {
-    const stock = calculateStock(product, records.purchases, usage);
+    const stock = calculateStock(product, records, usage);
     if (stock.status === 'missingPurchases') return [{ product, required, available: null }];
     if (stock.status !== 'known') return [];
     const available = stock.amounts.find(({ measure }) => measure === required.measure);

@@ -2,7 +2,8 @@
 import { Decimal } from '@/src/core/decimal';
 
 import { calculateTotalAmount, getTreatmentExtent, type Measure } from '../doses';
-import type { Entry } from '../records';
+import type { Entry, Plot } from '../records';
+import { completeTreatment } from '../treatments/treatedPlots';
 
 export interface ProductUsage {
   amounts: ReadonlyMap<Measure, Decimal>;
@@ -13,6 +14,8 @@ export interface ProductUsage {
 export interface Usage {
   /** The entries that `byProductRef` sums. */
   entries: readonly Entry[];
+  /** The source of the area of each treatment that has no snapshots. */
+  plots: readonly Plot[];
   byProductRef: ReadonlyMap<string, ProductUsage>;
 }
 
@@ -20,13 +23,18 @@ interface MutableProductUsage extends ProductUsage {
   amounts: Map<Measure, Decimal>;
 }
 
-export const EMPTY_USAGE: Usage = { entries: [], byProductRef: new Map() };
+export const EMPTY_USAGE: Usage = { entries: [], plots: [], byProductRef: new Map() };
 
 const ZERO = new Decimal(0);
 
-function applyEntry(usages: Map<string, MutableProductUsage>, entry: Entry, sign: 1 | -1): void {
+function applyEntry(
+  usages: Map<string, MutableProductUsage>,
+  entry: Entry,
+  plots: readonly Plot[],
+  sign: 1 | -1,
+): void {
   if (entry.status !== 'done' || !entry.treatment) return;
-  const extent = getTreatmentExtent(entry.treatment);
+  const extent = getTreatmentExtent(completeTreatment(entry.treatment, entry, plots));
   for (const line of entry.treatment.productLines) {
     const usage = usages.get(line.productRef) ?? { amounts: new Map(), unknownLineCount: 0 };
     usages.set(line.productRef, usage);
@@ -64,14 +72,25 @@ function diffEntries(
 }
 
 /** Returns the usage of `entries`, computing amounts only for those that differ from `previous`. */
-export function updateUsage(previous: Usage, entries: readonly Entry[]): Usage {
-  if (previous.entries === entries) return previous;
+export function updateUsage(
+  previous: Usage,
+  entries: readonly Entry[],
+  plots: readonly Plot[],
+): Usage {
+  if (previous.entries === entries && previous.plots === plots) return previous;
   const byProductRef = new Map<string, MutableProductUsage>();
   for (const [productRef, usage] of previous.byProductRef) {
     byProductRef.set(productRef, { ...usage, amounts: new Map(usage.amounts) });
   }
+  if (previous.plots !== plots) {
+    for (const entry of previous.entries) {
+      if (entry.treatment?.treatedPlots.length !== 0) continue;
+      applyEntry(byProductRef, entry, previous.plots, -1);
+      applyEntry(byProductRef, entry, plots, 1);
+    }
+  }
   const { removed, added } = diffEntries(previous.entries, entries);
-  for (const entry of removed) applyEntry(byProductRef, entry, -1);
-  for (const entry of added) applyEntry(byProductRef, entry, 1);
-  return { entries, byProductRef };
+  for (const entry of removed) applyEntry(byProductRef, entry, plots, -1);
+  for (const entry of added) applyEntry(byProductRef, entry, plots, 1);
+  return { entries, plots, byProductRef };
 }

@@ -17,6 +17,14 @@ test('a plot and one of its quarters give one snapshot', () => {
   ]);
 });
 
+test('the snapshot of a quarter stores the location that it inherits', () => {
+  const plots = [{ ...orchard, parcelIds: ['141201_1.0001.5'], aidFieldLabel: 'A' }, gala];
+
+  expect(resolveTreatedPlots([gala.id], plots, [])).toMatchObject([
+    { name: 'Gala', parcelIds: ['141201_1.0001.5'], aidFieldLabel: 'A' },
+  ]);
+});
+
 test('a kept snapshot survives replanting', () => {
   const replantedPlot = { ...orchard, crop: 'grusza', areaHa: '3' };
 

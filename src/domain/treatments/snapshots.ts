@@ -26,7 +26,7 @@ export function resolveTreatedPlots(
     const snapshots = keptSnapshots.filter((snapshot) => snapshot.plotId === plotId);
     if (!plot) return snapshots;
     if (uncoveredPlots.has(plot))
-      return snapshots.length > 0 ? snapshots : createPlotSnapshot(plot);
+      return snapshots.length > 0 ? snapshots : createPlotSnapshot(plot, plots);
     return plot.parentId && keptPlotIds.has(plot.parentId) ? snapshots : [];
   });
 }
@@ -90,7 +90,7 @@ export function refreshSnapshots(
   if (!treatment) return entry;
   const treatedPlots = completeTreatment(treatment, entry, plots).treatedPlots.map((snapshot) => {
     const plot = plots.find(({ id }) => id === snapshot.plotId);
-    return plot ? { ...createPlotSnapshot(plot), areaHa: snapshot.areaHa } : snapshot;
+    return plot ? { ...createPlotSnapshot(plot, plots), areaHa: snapshot.areaHa } : snapshot;
   });
   const crops = listTreatedCrops({ treatedPlots });
   const productLines = treatment.productLines.map((line) =>

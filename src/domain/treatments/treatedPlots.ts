@@ -4,8 +4,12 @@ import { Decimal } from '@/src/core/decimal';
 import { getQuarters, removeCoveredQuarters } from '../ground';
 import type { Entry, Plot, TreatedPlot, TreatmentDetail } from '../records';
 
-export function createPlotSnapshot(plot: Plot): TreatedPlot {
-  const { id: plotId, areaHa, name, crop, eppoCode, parcelIds, aidFieldLabel } = plot;
+/** A quarter without a location of its own stores that of its parent in `plots`. */
+export function createPlotSnapshot(plot: Plot, plots: readonly Plot[]): TreatedPlot {
+  const { id: plotId, areaHa, name, crop, eppoCode } = plot;
+  const parent = plots.find(({ id }) => id === plot.parentId);
+  const { parcelIds } = plot.parcelIds.length === 0 && parent ? parent : plot;
+  const aidFieldLabel = plot.aidFieldLabel ?? parent?.aidFieldLabel ?? null;
   return { plotId, areaHa, name, crop, eppoCode, parcelIds, aidFieldLabel };
 }
 
@@ -17,7 +21,16 @@ export function completeTreatment(
 ): TreatmentDetail {
   if (treatment.treatedPlots.length > 0) return treatment;
   const entryPlots = plots.filter(({ id }) => plotIds.includes(id));
-  return { ...treatment, treatedPlots: removeCoveredQuarters(entryPlots).map(createPlotSnapshot) };
+  const treatedPlots = removeCoveredQuarters(entryPlots).map((plot) =>
+    createPlotSnapshot(plot, plots),
+  );
+  return { ...treatment, treatedPlots };
+}
+
+/** Returns `entry` itself, unless it is a treatment without snapshots. */
+export function completeEntry(entry: Entry, plots: readonly Plot[]): Entry {
+  if (entry.treatment?.treatedPlots.length !== 0) return entry;
+  return { ...entry, treatment: completeTreatment(entry.treatment, entry, plots) };
 }
 
 export function listTreatedCrops({

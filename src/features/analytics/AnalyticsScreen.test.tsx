@@ -47,6 +47,19 @@ test('names the products whose cost is left out', async () => {
   expect(screen.getByText('Bez ceny, więc pominięte: Score 250 EC.')).toBeOnTheScreen();
 });
 
+test('a gardener sees the cost of a plot per are', async () => {
+  const plot = buildPlot({ areaHa: '0.02' });
+  const entries = [buildTreatment([plot], {}, { date: DATE })];
+
+  await renderApp({
+    url: '/analytics?season=2025',
+    profile: { areaUnit: 'a' },
+    records: { plots: [plot], entries, purchases },
+  });
+
+  expect(screen.getByText('0,15 zł/a')).toBeOnTheScreen();
+});
+
 test('shows a harvest above 1000 kg in tonnes', async () => {
   const harvest = { crop: 'jabłoń', quantity: '12500', unit: 'kg' };
 

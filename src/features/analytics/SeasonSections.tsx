@@ -10,6 +10,8 @@ import { joinDetails } from '@/src/core/text';
 import type { HarvestTotal } from '@/src/domain/analytics/harvests';
 import type { SeasonAnalytics } from '@/src/domain/analytics/season';
 import { formatCropName } from '@/src/domain/crops';
+import { convertFromHectares } from '@/src/domain/ground';
+import { useProfile } from '@/src/stores/records';
 
 import { BarList, type BarItem } from './BarList';
 
@@ -24,7 +26,7 @@ export function ProductSpendingSection({ analytics }: SectionProps): ReactNode {
   const { formatMoney } = useFormatter();
   const items = analytics.spending.products.map(({ productRef, name, totalPln }) => ({
     key: productRef,
-    label: name ?? t('purchases.deletedProduct'),
+    label: name ?? t('purchases.unknownProduct'),
     valueText: formatMoney(totalPln),
     magnitude: totalPln.toNumber(),
   }));
@@ -70,6 +72,7 @@ export function TreatmentCountSection({ analytics }: SectionProps): ReactNode {
 export function PlotCostSection({ analytics }: SectionProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
+  const unit = useProfile()?.areaUnit ?? 'ha';
   const { plots, unpricedProductNames, unmeasuredProductNames } = analytics.plotCosts;
   if (analytics.treatmentCounts.length === 0) return null;
   const items = plots.map(({ plot, totalPln, perHectarePln }) => ({
@@ -77,7 +80,10 @@ export function PlotCostSection({ analytics }: SectionProps): ReactNode {
     label: plot.name,
     valueText: formatMoney(totalPln),
     magnitude: totalPln.toNumber(),
-    detail: t('analytics.spending.perHectare', { amount: formatMoney(perHectarePln) }),
+    detail: t('analytics.spending.perArea', {
+      amount: formatMoney(perHectarePln.dividedBy(convertFromHectares(1, unit))),
+      unit,
+    }),
   }));
   return (
     <Section title={t('analytics.costs.title')}>

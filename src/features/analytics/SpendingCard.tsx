@@ -14,8 +14,8 @@ import { useFormatter } from '@/src/core/formatter';
 import { capitalizeText } from '@/src/core/text';
 import { SPACING } from '@/src/core/theme/tokens';
 import type { SeasonAnalytics } from '@/src/domain/analytics/season';
-import { sumPlotAreas } from '@/src/domain/ground';
-import { usePlots } from '@/src/stores/records';
+import { convertFromHectares, sumPlotAreas } from '@/src/domain/ground';
+import { usePlots, useProfile } from '@/src/stores/records';
 
 import { MonthlyChart } from './MonthlyChart';
 
@@ -33,7 +33,9 @@ function ComparisonBadge({ difference, year }: { difference: Decimal; year: numb
 export function SpendingCard({ analytics }: { analytics: SeasonAnalytics }): ReactNode {
   const { t } = useTranslation();
   const { formatDay, formatMoney } = useFormatter();
+  const unit = useProfile()?.areaUnit ?? 'ha';
   const areaHa = sumPlotAreas(usePlots().filter(({ archived }) => !archived));
+  const area = convertFromHectares(areaHa, unit);
   const { year, spending, previous } = analytics;
   const hasSpending = !spending.totalPln.isZero();
   const hasPreviousSpending = !previous.spending.totalPln.isZero();
@@ -60,11 +62,12 @@ export function SpendingCard({ analytics }: { analytics: SeasonAnalytics }): Rea
           <Text variant="display" maxFontSizeMultiplier={1.4}>
             {formatMoney(spending.totalPln)}
           </Text>
-          {/* On less than a hectare, the figure would exceed what was spent. */}
-          {hasSpending && areaHa.gte(1) && (
+          {/* On less than one unit of area, the figure would exceed what was spent. */}
+          {hasSpending && area.gte(1) && (
             <Text variant="secondary">
-              {t('analytics.spending.perHectare', {
-                amount: formatMoney(spending.totalPln.dividedBy(areaHa)),
+              {t('analytics.spending.perArea', {
+                amount: formatMoney(spending.totalPln.dividedBy(area)),
+                unit,
               })}
             </Text>
           )}

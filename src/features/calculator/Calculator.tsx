@@ -51,7 +51,7 @@ interface ProductRequest {
   isForTreatment: boolean;
 }
 
-/** Keeps a typed dose, and otherwise takes the dose of the product's last treatment. */
+/** Takes the dose of the product's last treatment, unless one was typed before the product was chosen. */
 function assignProduct(
   line: CalculatorLine,
   product: MyProduct,
@@ -59,7 +59,8 @@ function assignProduct(
 ): CalculatorLine {
   const { id, name, permitNo } = product;
   const namedLine = { ...line, product: { id, name, permitNo } };
-  if (line.dose) return namedLine;
+  const isReplacement = line.product !== null && line.product.id !== id;
+  if (line.dose && !isReplacement) return namedLine;
   const recentEntries = listRecentEntries(getRecords().entries, getToday());
   const lastLine = findLastProductUse(recentEntries, product, [])?.line;
   if (lastLine && SPRAY_DOSE_UNITS.includes(lastLine.doseUnit)) {
@@ -69,7 +70,7 @@ function assignProduct(
       doseUnit: lastLine.doseUnit,
     };
   }
-  return { ...namedLine, doseUnit: inferMeasure(name) === 'l' ? 'l/ha' : 'kg/ha' };
+  return { ...namedLine, dose: '', doseUnit: inferMeasure(name) === 'l' ? 'l/ha' : 'kg/ha' };
 }
 
 export function Calculator({ initialValues, isForExistingTreatment }: CalculatorProps): ReactNode {

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { buildPlot, buildTreatedPlot, buildTreatment } from '@/test/factories';
+import { buildMyProduct, buildPlot, buildTreatedPlot, buildTreatment } from '@/test/factories';
 import { renderApp } from '@/test/renderApp';
 
 async function fillFields(values) {
@@ -60,4 +60,31 @@ test('starts from the treated area, the water rate and the doses of a treatment'
   await fillFields({ Zbiornik: '600' });
 
   expect(screen.getByTestId('spray-totals')).toHaveTextContent('400 lwody160 mlśrodka1zbiornik');
+});
+
+test('starts from the plots of a treatment without snapshots', async () => {
+  const plot = buildPlot();
+  const entry = buildTreatment([plot], { treatedPlots: [] });
+
+  await renderApp({
+    url: `/calculator?entryId=${entry.id}`,
+    records: { plots: [plot], entries: [entry] },
+  });
+
+  expect(screen.getByLabelText('Obszar')).toHaveDisplayValue('2,5');
+});
+
+test('a replacing product does not keep the dose of the replaced one', async () => {
+  const plot = buildPlot();
+  const entry = buildTreatment([plot]);
+  const products = [buildMyProduct({ name: 'Delan 700 WG', permitNo: null })];
+  await renderApp({
+    url: `/calculator?entryId=${entry.id}`,
+    records: { plots: [plot], entries: [entry], products },
+  });
+
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: /Zmień środek/ })));
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: /Delan 700 WG/ })));
+
+  expect(screen.getByLabelText('Dawka: Delan 700 WG')).toHaveDisplayValue('');
 });

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/src/components/layout/Screen';
 import { SkeletonRows } from '@/src/components/states/SkeletonRows';
 import { useFormatter } from '@/src/core/formatter';
-import { useAreEntriesLoaded, useProfile, useRecord } from '@/src/stores/records';
+import { completeEntry } from '@/src/domain/treatments/treatedPlots';
+import { useAreEntriesLoaded, usePlots, useProfile, useRecord } from '@/src/stores/records';
 
 import { Calculator } from './Calculator';
 import { createInitialValues } from './calculatorForm';
@@ -15,7 +16,9 @@ export function CalculatorScreen(): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { entryId } = useLocalSearchParams<{ entryId?: string }>();
-  const entry = useRecord('entries', entryId);
+  const storedEntry = useRecord('entries', entryId);
+  const plots = usePlots();
+  const entry = storedEntry && completeEntry(storedEntry, plots);
   const areEntriesLoaded = useAreEntriesLoaded();
   const areaUnit = useProfile()?.areaUnit ?? 'ha';
   const settings = useStoredSprayerSettings();

@@ -80,11 +80,7 @@ export function ExportScreen(): ReactNode {
           <Text variant="secondary">{t('exporting.format.browserPdfHint')}</Text>
         )}
       </Section>
-      {entryCount && kind === 'statutory' ? (
-        <Section title={t('exporting.readiness.title')}>
-          <ReadinessCard scope={scope} />
-        </Section>
-      ) : null}
+      {areRecordsComplete && kind === 'statutory' && <ReadinessCard scope={scope} />}
       {entryCount && kind === 'journal' ? (
         <Section title={t('exporting.contents.title')}>
           <RowCard>

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/src/components/Button';
 import { RowCard } from '@/src/components/Card';
 import { Icon } from '@/src/components/Icon';
+import { Section } from '@/src/components/layout/Section';
 import { ProgressBar } from '@/src/components/ProgressBar';
 import { Text } from '@/src/components/Text';
 import { Touchable } from '@/src/components/Touchable';
@@ -22,6 +23,7 @@ const INITIAL_GAP_COUNT = 4;
 const GAP_PAGE_SIZE = 20;
 
 function getEditorHref({ field, target: { kind, id } }: ReadinessGap): Href {
+  if (kind === 'register') return `/register/${id}`;
   if (kind !== 'plots') return `/${kind}/${id}/edit`;
   return `/plots/${id}/edit?focus=${field === 'parcelId' ? 'parcelIds' : 'eppoCode'}`;
 }
@@ -54,9 +56,11 @@ export function ReadinessCard({ scope }: { scope: ExportScope }): ReactNode {
   const { t } = useTranslation();
   const [visibleGapCount, setVisibleGapCount] = useState(INITIAL_GAP_COUNT);
   const { treatmentCount, completeCount, gaps } = assessReadiness(scope);
+  if (treatmentCount === 0) return null;
+
   const remaining = gaps.length - visibleGapCount;
   return (
-    <>
+    <Section title={t('exporting.readiness.title')}>
       <RowCard>
         <View accessible style={styles.summary}>
           <View style={styles.line}>
@@ -85,7 +89,7 @@ export function ReadinessCard({ scope }: { scope: ExportScope }): ReactNode {
         )}
       </RowCard>
       {gaps.length > 0 && <Text variant="secondary">{t('exporting.readiness.neverBlocks')}</Text>}
-    </>
+    </Section>
   );
 }
 

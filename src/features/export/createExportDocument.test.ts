@@ -137,6 +137,20 @@ test('the journal holds every entry type and status in the chosen language', asy
   ]);
 });
 
+test('the journal of one plot holds its share of a seed treatment', async () => {
+  const entries = [
+    buildTreatment([plot, buildPlot({ areaHa: '7.5' })], {
+      treatedQuantity: '2',
+      treatedQuantityUnit: 't',
+      productLines: [buildProductLine({ dose: '200', doseUnit: 'ml/100kg' })],
+    }),
+  ];
+
+  const { content } = await createDocument({ kind: 'journal', entries, plotIds: [plot.id] });
+
+  expect(content).toContain(';200;ml/100\u00a0kg;1;l;');
+});
+
 test.each([
   [{}, 'ewidencja-2027.csv'],
   [{ kind: 'journal', format: 'pdf', toDay: '2027-05-31' }, 'dziennik-2027-01-01_2027-05-31.pdf'],

@@ -16,7 +16,7 @@ import { useProductName } from './useProductName';
 
 function ExistingPurchaseEditor({ purchase }: { purchase: Purchase }): ReactNode {
   const formatter = useFormatter();
-  const initialValues = toPurchaseValues(purchase, useProductName(purchase), formatter);
+  const initialValues = toPurchaseValues(purchase, useProductName(purchase) ?? '', formatter);
   return <PurchaseEditor id={purchase.id} isNew={false} initialValues={initialValues} />;
 }
 

@@ -139,7 +139,9 @@ export function PurchaseEditor({ id, isNew, initialValues }: PurchaseEditorProps
       />
       <ConfirmDialog
         isOpen={openOverlay === 'deletion'}
-        title={t('purchases.deletion.title', { name: initialValues.productName })}
+        title={t('purchases.deletion.title', {
+          name: initialValues.productName || t('purchases.unknownProduct'),
+        })}
         message={t('purchases.deletion.message')}
         confirmLabel={t('common.actions.delete')}
         onConfirm={deletePurchase}

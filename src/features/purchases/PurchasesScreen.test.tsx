@@ -34,6 +34,17 @@ test('groups purchases by month with the total of each', async () => {
   expect(screen.getByText('120,50 zł')).toBeOnTheScreen();
 });
 
+test('names a purchase that has only a register id', async () => {
+  const records = {
+    products: [{ ...product, registerId: 'delan-700-wg' }],
+    purchases: [buildPurchase({ productRef: 'delan-700-wg', productName: null })],
+  };
+
+  await renderApp({ url: '/purchases', records });
+
+  expect(screen.getByText('Delan 700 WG')).toBeOnTheScreen();
+});
+
 test('saves a purchase in the unit that the formulation suggests', async () => {
   await renderNewPurchase();
 

@@ -62,8 +62,9 @@ function MonthHeader({ firstDay, totalPln }: { firstDay: Day; totalPln: Decimal 
 }
 
 function PurchaseRow({ purchase }: { purchase: Purchase }): ReactNode {
+  const { t } = useTranslation();
   const { formatDay, formatMoney, formatQuantity } = useFormatter();
-  const productName = useProductName(purchase);
+  const productName = useProductName(purchase) ?? t('purchases.unknownProduct');
   const { id, date, quantity, unit, pricePln, seller } = purchase;
   return (
     <Touchable onPress={() => router.push(`/purchases/${id}`)} style={styles.row}>

@@ -7,7 +7,7 @@ import { Badge } from '@/src/components/Badge';
 import { useFormatter } from '@/src/core/formatter';
 import type { MyProduct } from '@/src/domain/records';
 import { calculateStock } from '@/src/domain/stock/stock';
-import { usePurchases } from '@/src/stores/records';
+import { useMyProducts, usePurchases } from '@/src/stores/records';
 
 import { formatAmount } from './formatAmount';
 import { useUsage } from './useUsage';
@@ -16,11 +16,12 @@ import { useUsage } from './useUsage';
 export function StockBadge({ product }: { product: MyProduct }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const products = useMyProducts();
   const purchases = usePurchases();
   const usage = useUsage();
   if (!usage) return null;
 
-  const stock = calculateStock(product, purchases, usage);
+  const stock = calculateStock(product, { products, purchases }, usage);
   if (stock.status === 'untracked') return null;
   if (stock.status !== 'known') {
     return <Badge icon={PackageOpen} label={t(`purchases.stock.${stock.status}`)} />;

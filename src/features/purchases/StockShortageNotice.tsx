@@ -6,7 +6,8 @@ import { Notice } from '@/src/components/Notice';
 import { useFormatter } from '@/src/core/formatter';
 import type { Entry, TreatmentDetail } from '@/src/domain/records';
 import { findShortages } from '@/src/domain/stock/stock';
-import { useMyProducts, usePurchases } from '@/src/stores/records';
+import { completeTreatment } from '@/src/domain/treatments/treatedPlots';
+import { useMyProducts, usePlots, usePurchases } from '@/src/stores/records';
 
 import { formatAmount } from './formatAmount';
 import { useUsage } from './useUsage';
@@ -43,8 +44,9 @@ function ShortageNotices({ treatment }: { treatment: TreatmentDetail }): ReactNo
 export function StockShortageNotice({
   entry,
 }: {
-  entry: Pick<Entry, 'status' | 'treatment'>;
+  entry: Pick<Entry, 'status' | 'plotIds' | 'treatment'>;
 }): ReactNode {
+  const plots = usePlots();
   if (entry.status !== 'planned' || !entry.treatment) return null;
-  return <ShortageNotices treatment={entry.treatment} />;
+  return <ShortageNotices treatment={completeTreatment(entry.treatment, entry, plots)} />;
 }

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import type { Purchase } from '@/src/domain/records';
-import { useRecord } from '@/src/stores/records';
+import { useMyProducts } from '@/src/stores/records';
 
 /** The product's current name, or the purchase's snapshot of it once the product is deleted. */
-export function useProductName(purchase: Purchase): string {
-  const { t } = useTranslation();
-  const product = useRecord('products', purchase.productRef);
-  return product?.name ?? purchase.productName ?? t('purchases.deletedProduct');
+export function useProductName({ productRef, productName }: Purchase): string | null {
+  const product = useMyProducts().find(
+    ({ id, registerId }) => id === productRef || registerId === productRef,
+  );
+  return product?.name || productName || null;
 }

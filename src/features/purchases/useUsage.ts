@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { create } from 'zustand';
 
 import { EMPTY_USAGE, updateUsage, type Usage } from '@/src/domain/stock/usage';
-import { getRecords, useEntries } from '@/src/stores/records';
+import { getRecords, useEntries, usePlots } from '@/src/stores/records';
 import { useAreRecordsComplete } from '@/src/stores/syncStatus';
 
 // Summing twenty seasons at once would block the UI, so each task adds at most this many entries.
@@ -14,10 +14,14 @@ let isUpdateScheduled = false;
 
 function advanceUsage(): void {
   isUpdateScheduled = false;
-  const { entries } = getRecords();
+  const { entries, plots } = getRecords();
   const entryCount = partialUsage.entries.length + ENTRIES_PER_TASK;
   const isLastTask = entryCount >= entries.length;
-  partialUsage = updateUsage(partialUsage, isLastTask ? entries : entries.slice(0, entryCount));
+  partialUsage = updateUsage(
+    partialUsage,
+    isLastTask ? entries : entries.slice(0, entryCount),
+    plots,
+  );
   useUsageStore.setState({ usage: isLastTask ? partialUsage : null });
   if (!isLastTask) scheduleUpdate();
 }
@@ -31,10 +35,13 @@ function scheduleUpdate(): void {
 /** The products used by all done treatments, shared by every caller. Null until it is summed. */
 export function useUsage(): Usage | null {
   const entries = useEntries();
+  const plots = usePlots();
   const areRecordsComplete = useAreRecordsComplete();
   const usage = useUsageStore((state) => state.usage);
   useEffect(() => {
-    if (areRecordsComplete && entries !== useUsageStore.getState().usage?.entries) scheduleUpdate();
-  }, [areRecordsComplete, entries]);
+    const summedUsage = useUsageStore.getState().usage;
+    const isCurrent = summedUsage?.entries === entries && summedUsage.plots === plots;
+    if (areRecordsComplete && !isCurrent) scheduleUpdate();
+  }, [areRecordsComplete, entries, plots]);
   return areRecordsComplete ? usage : null;
 }

@@ -26,7 +26,7 @@ export function EntryPlots({ entry, hasLinks }: { entry: Entry; hasLinks: boolea
   const { treatment, plotIds } = entry;
   const rows =
     treatment?.treatedPlots ??
-    plots.filter(({ id }) => plotIds.includes(id)).map(createPlotSnapshot);
+    plots.filter(({ id }) => plotIds.includes(id)).map((plot) => createPlotSnapshot(plot, plots));
   if (rows.length === 0) return null;
   const hasStatutoryFields = isProfessional && entry.type === 'treatment';
   const totalArea =

@@ -9,7 +9,7 @@ export const analytics = {
   },
   spending: {
     title: 'Spent this season',
-    perHectare: '{{amount}}/ha',
+    perArea: '{{amount}}/{{unit}}',
     chart: 'Chart of spending per month. {{months}}',
     more: '{{amount}} more than in season {{year}}',
     less: '{{amount}} less than in season {{year}}',

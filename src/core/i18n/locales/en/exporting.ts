@@ -54,8 +54,11 @@ export const exporting = {
       reason: 'No reason for the treatment',
       waterRate: 'No water rate',
       doseUnit: 'Dose in %: enter it in ml or g',
+      doseBasis: 'Give the dose per m³ or per 100 kg of seed',
       treatedQuantity: 'No volume or seed weight',
       plot: 'No plot',
+      product: 'No product',
+      treatmentKind: 'Left out: a protection product logged as fertilising',
     },
   },
   actions: {

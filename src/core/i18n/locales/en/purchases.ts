@@ -3,7 +3,7 @@ export const purchases = {
   add: 'Add purchase',
   analyticsLink: 'Analytics',
   seasonTotal: 'Season {{year}}: {{total}}',
-  deletedProduct: 'Deleted product',
+  unknownProduct: 'Unknown product',
   empty: {
     title: 'No purchases yet',
     message: 'Record the products and fertilisers you buy to see your stock and spending.',

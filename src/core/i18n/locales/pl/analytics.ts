@@ -9,7 +9,7 @@ export const analytics = {
   },
   spending: {
     title: 'Wydatki w sezonie',
-    perHectare: '{{amount}}/ha',
+    perArea: '{{amount}}/{{unit}}',
     chart: 'Wykres wydatków w miesiącach. {{months}}',
     more: 'O {{amount}} więcej niż w sezonie {{year}}',
     less: 'O {{amount}} mniej niż w sezonie {{year}}',

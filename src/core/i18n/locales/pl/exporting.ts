@@ -57,8 +57,11 @@ export const exporting = {
       reason: 'Brak przyczyny zabiegu',
       waterRate: 'Brak ilości wody',
       doseUnit: 'Dawka w %: podaj ją w ml lub g',
+      doseBasis: 'Podaj dawkę na m³ lub na 100 kg nasion',
       treatedQuantity: 'Brak kubatury lub masy nasion',
       plot: 'Brak pola',
+      product: 'Brak środka',
+      treatmentKind: 'Poza ewidencją: środek ochrony zapisany jako nawożenie',
     },
   },
   actions: {
@@ -66,7 +69,7 @@ export const exporting = {
     download: 'Pobierz plik',
     print: 'Drukuj lub zapisz PDF',
   },
-  progress: { rows: 'Zbieram wpisy…', file: 'Tworzę plik…' },
+  progress: { rows: 'Zbieranie wpisów…', file: 'Tworzenie pliku…' },
   downloaded: 'Pobrano {{name}}',
   failed: 'Nie udało się utworzyć pliku. Sprawdź wolne miejsce albo wybierz krótszy okres.',
   document: {

@@ -3,7 +3,7 @@ export const purchases = {
   add: 'Dodaj zakup',
   analyticsLink: 'Analizy wydatków',
   seasonTotal: 'Sezon {{year}}: {{total}}',
-  deletedProduct: 'Usunięty środek',
+  unknownProduct: 'Nieznany środek',
   empty: {
     title: 'Nie ma jeszcze zakupów',
     message: 'Zapisz kupione środki i nawozy, a policzymy zapas i wydatki w sezonie.',
