@@ -1,4 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
 
 import { createFakeNetworkMonitor } from '@/dev/createFakeNetworkMonitor';
 import { createFakeStorageServices } from '@/dev/createFakeStorageServices';
@@ -8,7 +9,9 @@ import { startStubApi } from '@/test/sync/startStubApi';
 import { getAccountCache, getRecords, saveRecord, syncNow } from './records';
 import { deleteAccount, signIn, signOut, startSession, useSession } from './session';
 
-jest.mock('react-native', () => ({ AppState: { addEventListener: () => ({ remove() {} }) } }));
+jest.mock('react-native', () => ({
+  AppState: { addEventListener: jest.fn(() => ({ remove() {} })) },
+}));
 
 const entitlement = { status: 'trial', expiresAt: null, entriesUsed: 1 };
 let api;
@@ -80,6 +83,16 @@ test('unreadable storage gives the status storageError', async () => {
   await startSession(services);
 
   expect(useSession.getState().status).toBe('storageError');
+});
+
+test('a session that was unreadable at launch opens on a return to the foreground', async () => {
+  jest.spyOn(services.tokenStorage, 'read').mockRejectedValueOnce(new Error('keychain is locked'));
+  await startSession(services);
+
+  AppState.addEventListener.mock.lastCall[1]('active');
+  await waitUntil(() => !['storageError', 'loading'].includes(useSession.getState().status));
+
+  expect(useSession.getState()).toMatchObject({ status: 'signedIn', email: 'anna' });
 });
 
 test('queries follow the network monitor', () => {

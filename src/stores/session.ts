@@ -117,7 +117,10 @@ function handleConnectivity(isOnline: boolean): void {
 
 function handleAppState(appState: string): void {
   focusManager.setFocused(appState === 'active');
-  if (appState === 'active') findAccountSync()?.setIsOnline(useSyncStatus.getState().isOnline);
+  if (appState !== 'active') return;
+  findAccountSync()?.setIsOnline(useSyncStatus.getState().isOnline);
+  // iOS can launch the app before the first unlock, when the keychain and files are unreadable.
+  if (useSession.getState().status === 'storageError') void changeSession(loadStoredSession);
 }
 
 /** Opens the stored session and starts syncing. Call it at launch, and to retry a storage error. */

@@ -124,7 +124,8 @@ export class LocalReplica {
       edits.set(key, {
         versions: [...(item?.versions ?? []), this.stampVersion(change, previousVersions)],
         isNew: item?.isNew ?? isNew,
-        refusal: null,
+        // No edit lifts a 402, and a repeated one would open Subscription after each save.
+        refusal: item?.refusal?.isPaymentRequired ? item.refusal : null,
       });
     }
     return edits;

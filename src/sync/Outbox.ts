@@ -15,7 +15,7 @@ export interface OutboxItem {
   versions: QueuedVersion[];
   /** The record was created here, so an entry counts towards the trial limit until confirmed. */
   isNew: boolean;
-  /** A refused item is skipped until it is saved again, retried or discarded. */
+  /** A refused item is skipped until it is retried, discarded or, unless it got a 402, saved again. */
   refusal: Refusal | null;
 }
 

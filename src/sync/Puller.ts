@@ -1,6 +1,12 @@
 import type { LocalReplica } from './LocalReplica';
 import { LOST_VERSION_SEQUENCE, type OutboxEdits } from './Outbox';
-import { getRecordKey, isSameVersion, PROFILE_KEY } from './syncedRecords';
+import {
+  getRecordKey,
+  getReferencedKeys,
+  isSameVersion,
+  PROFILE_KEY,
+  type SyncedRecord,
+} from './syncedRecords';
 import type { SyncPage, SyncTransport } from './transport';
 
 export interface PullProgress {
@@ -59,9 +65,12 @@ export class Puller {
       ? this.replica.confirmed.checkpoint.unverifiedKeys.filter((key) => !listedKeys.has(key))
       : [];
     const isListingOpen = listing !== null && hasMore;
+    const removedKeys = new Set(listing && !hasMore ? listing.unlistedKeys : []);
+    const tombstones = this.buildReferencedTombstones(removedKeys);
+    tombstones.forEach((tombstone) => removedKeys.delete(getRecordKey(tombstone)));
     await this.replica.updateConfirmed({
-      records,
-      removedKeys: listing && !hasMore ? [...listing.unlistedKeys] : [],
+      records: [...records, ...tombstones],
+      removedKeys: [...removedKeys],
       checkpoint: {
         entitlement,
         unverifiedKeys,
@@ -106,6 +115,25 @@ export class Puller {
     });
     const missingKeys = page.hasMore ? [] : [...(restoredListing?.unlistedKeys ?? unverifiedKeys)];
     return [...missingKeys.filter((key) => !listedKeys.has(key)), ...differingKeys];
+  }
+
+  /** Returns a deleted version of each purged record that the outbox still references. */
+  private buildReferencedTombstones(purgedKeys: ReadonlySet<string>): SyncedRecord[] {
+    if (purgedKeys.size === 0) return [];
+    const { confirmed, outbox } = this.replica;
+    const referencedKeys = new Set(
+      [...outbox.items.values()].flatMap((item) => item.versions.flatMap(getReferencedKeys)),
+    );
+    const tombstones: SyncedRecord[] = [];
+    // The loop also visits the keys that it adds, such as the plot of a quarter.
+    for (const key of referencedKeys) {
+      const purged = confirmed.get(key);
+      if (!purged || !purgedKeys.has(key)) continue;
+      getReferencedKeys(purged).forEach((referencedKey) => referencedKeys.add(referencedKey));
+      const record = { ...purged.record, deletedAt: purged.record.updatedAt };
+      tombstones.push({ ...purged, record } as SyncedRecord);
+    }
+    return tombstones;
   }
 
   /** Queues the confirmed versions of `keys` ahead of every save. */

@@ -31,7 +31,7 @@ test('resolves a relative API address against the origin of the page', () => {
 });
 
 test('reconnects after the server closes the socket', () => {
-  sockets[0].onclose();
+  sockets[0].onclose({ code: 1006 });
 
   jest.advanceTimersByTime(1_000);
 
@@ -39,10 +39,22 @@ test('reconnects after the server closes the socket', () => {
 });
 
 test('does not reconnect after a disconnect', () => {
-  sockets[0].onclose();
+  sockets[0].onclose({ code: 1006 });
 
   disconnect();
   jest.advanceTimersByTime(120_000);
 
   expect(sockets).toHaveLength(1);
+});
+
+test('requests a sync when the server closes the socket for a revoked token', () => {
+  sockets[0].onclose({ code: 4401 });
+
+  expect(onChange).toHaveBeenCalledTimes(1);
+});
+
+test('requests no sync when the connection drops', () => {
+  sockets[0].onclose({ code: 1006 });
+
+  expect(onChange).not.toHaveBeenCalled();
 });

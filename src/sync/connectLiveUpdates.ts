@@ -2,6 +2,7 @@ import { getBackoffDelayMs } from './backoff';
 
 /** A connection that lasted this long was accepted by the server, and resets the backoff. */
 const STABLE_CONNECTION_MS = 10_000;
+const UNAUTHORIZED_CLOSE_CODE = 4401;
 
 /**
  * Calls `onChange` on each message. The server sends one on connection and one after each change
@@ -26,9 +27,11 @@ export function connectLiveUpdates(
       socket.send(JSON.stringify({ token }));
     };
     socket.onmessage = onChange;
-    socket.onclose = () => {
+    socket.onclose = ({ code }) => {
       failureCount = Date.now() - openedAt > STABLE_CONNECTION_MS ? 1 : failureCount + 1;
       reconnectTimer = setTimeout(openSocket, getBackoffDelayMs(failureCount));
+      // The pull then gets a 401, which signs this device out.
+      if (code === UNAUTHORIZED_CLOSE_CODE) onChange();
     };
   }
 

@@ -19,6 +19,7 @@ const stepArbitrary = fc.record({
     { weight: 2, arbitrary: fc.constantFrom('loseResponse', 'crashInSync', 'editInFlight') },
     { weight: 1, arbitrary: fc.constantFrom('toggleNetwork', 'setClock', 'crashInSave') },
     { weight: 1, arbitrary: fc.constantFrom('editProfile', 'toggleSubscription') },
+    { weight: 1, arbitrary: fc.constantFrom('createQuarter', 'purge') },
   ),
   deviceIndex: fc.nat(2),
   choice: fc.nat(999),
@@ -41,6 +42,7 @@ async function runScenario(steps, { isServerRestored }) {
     await TestDevice.start(server),
   ];
   const savedEdits = [];
+  const purgedIds = new Set();
   let editCount = 0;
 
   async function saveEntry(device, entry, choice) {
@@ -69,6 +71,11 @@ async function runScenario(steps, { isServerRestored }) {
     editEntry,
     deleteEntry: (device, choice) => deleteRecord(device, 'entries', choice),
     createPlot: (device, choice) => device.save('plots', buildPlot({ name: `Plot ${choice}` })),
+    async createQuarter(device, choice) {
+      const plots = device.snapshot.plots.filter(({ parentId }) => !parentId);
+      const parentId = pickItem(plots, choice)?.id;
+      if (parentId) await device.save('plots', buildPlot({ name: `Quarter ${choice}`, parentId }));
+    },
     async editPlot(device, choice) {
       const plot = pickItem(device.snapshot.plots, choice);
       if (plot) await device.save('plots', { ...plot, name: `Plot ${choice}` });
@@ -76,6 +83,12 @@ async function runScenario(steps, { isServerRestored }) {
     deletePlot: (device, choice) => deleteRecord(device, 'plots', choice),
     editProfile: (device, choice) => device.save('profile', { id: 'p', reminderLeadMin: choice }),
     sync: synchronize,
+    purge() {
+      server.purgeDeletedRecords();
+      for (const { id } of server.history) {
+        if (!server.findRecord(`entries/${id}`)) purgedIds.add(id);
+      }
+    },
     toggleNetwork: (device) => (device.isOnline = !device.isOnline),
     toggleSubscription: () => (server.status = server.status === 'active' ? 'expired' : 'active'),
     setClock: (device, choice) => (device.clockOffsetMs = (choice - 500) * DAY_MS),
@@ -107,7 +120,7 @@ async function runScenario(steps, { isServerRestored }) {
     if (index === 35 && isServerRestored) server.restoreBackup(backup);
     await actions[action](devices[deviceIndex], choice);
   }
-  return { server, devices, savedEdits };
+  return { server, devices, savedEdits, purgedIds };
 }
 
 async function synchronizeAll(devices) {
@@ -165,10 +178,11 @@ test('every saved edit is in the record, its history or the unsent records', () 
   }));
 
 test('after a restore from a backup the devices converge and every saved entry exists', () =>
-  checkEverySeed({ isServerRestored: true }, async ({ server, devices, savedEdits }) => {
+  checkEverySeed({ isServerRestored: true }, async ({ server, devices, savedEdits, purgedIds }) => {
     server.status = 'active';
     await synchronizeAll(devices);
 
     expectConvergence(server, devices);
-    expect(savedEdits.filter(({ id }) => !server.findRecord(`entries/${id}`))).toEqual([]);
+    const isStored = (id) => server.findRecord(`entries/${id}`) || purgedIds.has(id);
+    expect(savedEdits.filter(({ id }) => !isStored(id))).toEqual([]);
   }));

@@ -1,8 +1,14 @@
 import type { Checkpoint } from './ConfirmedStore';
 import type { LocalReplica } from './LocalReplica';
 import { LOST_VERSION_SEQUENCE, type OutboxItem, type QueuedVersion } from './Outbox';
-import { getRecordKey, getReferencedKeys, isSameVersion, type SyncedRecord } from './syncedRecords';
-import type { Refusal, SyncTransport } from './transport';
+import {
+  getRecordKey,
+  getReferencedKeys,
+  isDeleted,
+  isSameVersion,
+  type SyncedRecord,
+} from './syncedRecords';
+import type { PushResult, Refusal, SyncTransport } from './transport';
 
 /** Bounds `unverifiedKeys`, which is rewritten after every request. */
 export const PUSH_BATCH_SIZE = 200;
@@ -70,6 +76,17 @@ export async function pushOutbox(
     return !confirmed.get(key) || oldest.sequence === LOST_VERSION_SEQUENCE;
   }
 
+  /** Sends `synced`. When the server has purged a deleted record that it needs, sends that first. */
+  async function pushWithReferences(synced: SyncedRecord): Promise<PushResult> {
+    const result = await transport.pushRecord(synced);
+    if ('winner' in result || result.refusal.code !== 'unknown_reference') return result;
+    for (const key of new Set(getReferencedKeys(synced))) {
+      const referenced = confirmed.get(key);
+      if (referenced && isDeleted(referenced)) await pushWithReferences(referenced);
+    }
+    return transport.pushRecord(synced);
+  }
+
   /** Returns false when the record is refused, gone, or waits for a refused reference. */
   async function pushOldestVersion(key: string, dependentKeys: string[]): Promise<boolean> {
     const item = outbox.items.get(key);
@@ -84,7 +101,7 @@ export async function pushOutbox(
       }
     }
 
-    const result = await transport.pushRecord(version);
+    const result = await pushWithReferences(version);
     requestCount += 1;
     if ('winner' in result) {
       await confirmVersion(replica, version, result.winner);

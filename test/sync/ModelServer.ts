@@ -1,4 +1,7 @@
-/** An in-memory model of the server's sync rules, for tests that need thousands of exchanges. */
+/**
+ * An in-memory model of the server's sync rules, for tests that need thousands of exchanges.
+ * e2e/syncModel.spec.ts compares its write rules with the real server's.
+ */
 import { getRecordKey, getReferencedKeys } from '@/src/sync/syncedRecords';
 
 const MAX_CLOCK_SKEW_MS = 60_000;
@@ -39,11 +42,18 @@ export class ModelServer {
     this.state = structuredClone(backup);
   }
 
+  /** A deleted plot or contractor stays while another row references it. */
   purgeDeletedRecords() {
-    for (const [key, row] of this.state.rows) {
-      if (!row.record.deletedAt) continue;
-      this.state.rows.delete(key);
-      this.state.purgedStamp = Math.max(this.state.purgedStamp, row.stamp);
+    const { rows } = this.state;
+    // Referencing rows go first; the second pass over plots is for those with purged quarters.
+    for (const kind of ['entries', 'purchases', 'products', 'contractors', 'plots', 'plots']) {
+      const requiredKeys = new Set([...rows.values()].flatMap(getRequiredKeys));
+      for (const [key, row] of rows) {
+        if (row.kind !== kind || !row.record.deletedAt || requiredKeys.has(key)) continue;
+        if (kind === 'entries') this.state.history.push(row.record);
+        rows.delete(key);
+        this.state.purgedStamp = Math.max(this.state.purgedStamp, row.stamp);
+      }
     }
   }
 
@@ -76,45 +86,65 @@ export class ModelServer {
     const { kind, record } = copyAsJson(synced);
     const key = getRecordKey(synced);
     this.receivedKeys.push(key);
-    const current = this.findRecord(key);
-    const isNewEntry = kind === 'entries' && !current;
+    const stored = this.findRecord(key);
+    const isNewEntry =
+      kind === 'entries' && !stored && !this.history.some(({ id }) => id === record.id);
     const code = this.validateRecord(synced) ?? this.validateReferences(synced);
     if (code) return { refusal: { code, isPaymentRequired: false } };
     if (isNewEntry && this.status !== 'active' && this.entriesUsed >= 3) {
       return { refusal: { code: 'trial_limit_reached', isPaymentRequired: true } };
     }
 
-    const now = new Date(this.time).toISOString();
-    const isRepeated = JSON.stringify(record) === JSON.stringify(current);
-    if (Date.parse(record.updatedAt) > this.time + MAX_CLOCK_SKEW_MS) record.updatedAt = now;
-    const isWinner = !current || (!isRepeated && record.updatedAt >= current.updatedAt);
-    if (isWinner && record.updatedAt === current?.updatedAt) {
-      record.updatedAt = new Date(Date.parse(record.updatedAt) + 1).toISOString();
-    }
-    if (kind === 'entries' && current && !isRepeated) {
-      this.state.history.push(isWinner ? current : record);
-    }
+    const { winner, loser } = this.resolveConflict(stored, record);
     // A losing or repeated PUT also moves the row into the next pull.
-    this.writeRow(key, kind, isWinner ? record : current);
+    this.writeRow(key, kind, winner);
+    if (kind === 'entries' && loser) this.state.history.push(loser);
     if (isNewEntry) this.state.entriesUsed += 1;
-    if (isWinner && kind === 'entries' && !record.deletedAt) this.revivePlots(record.plotIds, now);
+    if (kind === 'plots' && winner.deletedAt) this.applyPlotDeletion(winner);
+    if (!winner.deletedAt) this.restoreDeletedPlots(winner.plotIds ?? [winner.parentId]);
     return copyAsJson({ winner: { kind, record: this.findRecord(key) } });
   }
 
+  private resolveConflict(stored, incoming) {
+    const isInFuture = Date.parse(incoming.updatedAt) > this.time + MAX_CLOCK_SKEW_MS;
+    const clamped = { ...incoming, updatedAt: getUpdateTime(this.time, stored) };
+    if (!stored) return { winner: isInFuture ? clamped : incoming };
+    if (hasEqualContent(stored, incoming)) {
+      return { winner: incoming.updatedAt > stored.updatedAt && !isInFuture ? incoming : stored };
+    }
+    if (isInFuture) return { winner: clamped, loser: stored };
+    if (incoming.updatedAt < stored.updatedAt) return { winner: stored, loser: incoming };
+    const updatedAt = getUpdateTime(Date.parse(incoming.updatedAt), stored);
+    return { winner: { ...incoming, updatedAt }, loser: stored };
+  }
+
   private validateReferences(synced) {
-    // A product reference may be a register id, so the server cannot require it.
-    const isMissing = getReferencedKeys(synced).some(
-      (key) => !key.startsWith('products/') && !this.state.rows.has(key),
-    );
+    const isMissing = getRequiredKeys(synced).some((key) => !this.state.rows.has(key));
     return isMissing ? 'unknown_reference' : null;
   }
 
-  private revivePlots(plotIds, updatedAt) {
-    for (const key of plotIds.map((id) => `plots/${id}`)) {
-      const plot = this.findRecord(key);
-      if (!plot.deletedAt) continue;
-      this.writeRow(key, 'plots', { ...plot, deletedAt: null, archived: true, updatedAt });
+  private applyPlotDeletion({ id, deletedAt }) {
+    const quarters = this.listRecords('plots').filter(({ parentId }) => parentId === id);
+    const plotIds = [id, ...quarters.map((quarter) => quarter.id)];
+    const hasEntries = this.listRecords('entries').some((entry) =>
+      entry.plotIds.some((plotId) => plotIds.includes(plotId)),
+    );
+    if (hasEntries) this.restoreDeletedPlots([id]);
+    else quarters.forEach((quarter) => this.changePlot(quarter, { deletedAt }));
+  }
+
+  private restoreDeletedPlots(plotIds) {
+    for (const id of plotIds) {
+      const plot = this.findRecord(`plots/${id}`);
+      if (!plot?.deletedAt) continue;
+      this.changePlot(plot, { deletedAt: null, archived: true });
+      this.restoreDeletedPlots([plot.parentId]);
     }
+  }
+
+  private changePlot(plot, changes) {
+    const updatedAt = getUpdateTime(this.time, plot);
+    this.writeRow(`plots/${plot.id}`, 'plots', { ...plot, ...changes, updatedAt });
   }
 
   private writeRow(key, kind, record) {
@@ -126,4 +156,19 @@ export class ModelServer {
 
 function copyAsJson(value) {
   return JSON.parse(JSON.stringify(value));
+}
+
+/** A product reference may be a register id, so the server cannot require it. */
+function getRequiredKeys(synced) {
+  return getReferencedKeys(synced).filter((key) => !key.startsWith('products/'));
+}
+
+/** Returns `time` as a timestamp, moved forward if needed to be later than `stored`. */
+function getUpdateTime(time, stored) {
+  return new Date(Math.max(time, stored ? Date.parse(stored.updatedAt) + 1 : 0)).toISOString();
+}
+
+function hasEqualContent(left, right) {
+  const times = { createdAt: null, updatedAt: null };
+  return JSON.stringify({ ...left, ...times }) === JSON.stringify({ ...right, ...times });
 }

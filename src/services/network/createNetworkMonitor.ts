@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import type { NetworkMonitor } from './types';
 
@@ -8,7 +9,19 @@ export function createNetworkMonitor(): NetworkMonitor {
   // The reachability probe contacts a third-party host; failed API requests give the same signal.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
-    subscribe: (listener) =>
-      NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
+    subscribe(listener) {
+      // A null `isConnected` means unknown, which must not stop the sync.
+      const unsubscribe = NetInfo.addEventListener((state) =>
+        listener(state.isConnected !== false),
+      );
+      // iOS sends no network events to an app in the background.
+      const appStateSubscription = AppState.addEventListener('change', (appState) => {
+        if (appState === 'active') void NetInfo.refresh();
+      });
+      return () => {
+        unsubscribe();
+        appStateSubscription.remove();
+      };
+    },
   };
 }
