@@ -7,6 +7,7 @@ import { TestDevice } from '@/test/sync/TestDevice';
 import { RECORD_KINDS } from './syncedRecords';
 
 const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 40);
+const MAX_SHRINK_TIME_MS = 20_000;
 const DAY_MS = 86_400_000;
 
 const stepArbitrary = fc.record({
@@ -146,7 +147,13 @@ async function checkEverySeed(options, checkOutcome) {
   const property = fc.asyncProperty(stepsArbitrary, async (steps) =>
     checkOutcome(await runScenario(steps, options)),
   );
-  for (let seed = 1; seed <= SEED_COUNT; seed += 1) await fc.assert(property, { seed, numRuns: 1 });
+  for (let seed = 1; seed <= SEED_COUNT; seed += 1)
+    await fc.assert(property, {
+      seed,
+      numRuns: 1,
+      interruptAfterTimeLimit: MAX_SHRINK_TIME_MS,
+      markInterruptAsFailure: true,
+    });
 }
 
 jest.setTimeout(SEED_COUNT * 1000);

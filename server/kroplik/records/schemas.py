@@ -1,11 +1,14 @@
 """The five record types that devices write and pull."""
 
+from datetime import datetime, timedelta
 from typing import Annotated, Literal, Self
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from pydantic import Field, StringConstraints, model_validator
 from pydantic_core import PydanticCustomError
 
+from kroplik.core.clock import get_current_time, truncate_to_milliseconds
 from kroplik.core.schemas import (
     CalendarDate,
     DecimalString,
@@ -50,15 +53,20 @@ VersionReason = Literal["replaced", "conflict", "purged"]
 MAX_LIST_LENGTH = 500
 MAX_PRODUCT_LINE_COUNT = 100
 MAX_UTC_OFFSET_MINUTES = 18 * 60
+DEFAULT_TIME_ZONE = ZoneInfo("Europe/Warsaw")
 DETAIL_FIELDS = {"treatment": "treatment", "fieldwork": "field_work", "harvest": "harvest"}
 
 Count = Annotated[int, Field(ge=0, le=10_000)]
 
 
+def get_default_timestamp() -> datetime:
+    return truncate_to_milliseconds(get_current_time())
+
+
 class Record(Schema):
     id: UUID
-    created_at: Timestamp
-    updated_at: Timestamp
+    created_at: Timestamp = Field(default_factory=get_default_timestamp)
+    updated_at: Timestamp = Field(default_factory=get_default_timestamp)
     deleted_at: Timestamp | None = None
 
 
@@ -129,7 +137,11 @@ class Entry(Record):
     type: EntryType
     status: EntryStatus
     date: Timestamp
-    utc_offset_minutes: int = Field(ge=-MAX_UTC_OFFSET_MINUTES, le=MAX_UTC_OFFSET_MINUTES)
+    utc_offset_minutes: int = Field(
+        default_factory=int,
+        ge=-MAX_UTC_OFFSET_MINUTES,
+        le=MAX_UTC_OFFSET_MINUTES,
+    )
     plot_ids: list[UUID] = Field(default=[], max_length=MAX_LIST_LENGTH)
     contractor_id: UUID | None = None
     notes: LongText | None = None
@@ -147,6 +159,13 @@ class Entry(Record):
                 raise PydanticCustomError(
                     "detail_mismatch", "An entry must have the detail of its type, and no other"
                 )
+        return self
+
+    @model_validator(mode="after")
+    def set_default_utc_offset(self) -> Self:
+        if "utc_offset_minutes" not in self.model_fields_set:
+            offset = self.date.astimezone(DEFAULT_TIME_ZONE).utcoffset() or timedelta()
+            self.utc_offset_minutes = offset // timedelta(minutes=1)
         return self
 
 

@@ -11,7 +11,7 @@ export const sync = {
   firstSync: {
     title: 'Pobieramy Twój dziennik',
     progress: '{{received}} z {{total}}',
-    interrupted: 'Dziennik nie jest jeszcze cały.',
+    interrupted: 'Dziennik nie jest jeszcze kompletny.',
     interruptedHint: 'Resztę pobierzemy, gdy wróci połączenie.',
   },
   notSent: {
@@ -50,7 +50,7 @@ export const sync = {
   },
   refusals: {
     paymentRequired:
-      'Darmowe wpisy są wykorzystane. Ten zostaje na urządzeniu i wyśle się po wykupieniu abonamentu.',
+      'Darmowe wpisy są wykorzystane. Ten wpis zostaje na urządzeniu. Wyślemy go po wykupieniu abonamentu.',
     unknownReference: 'Wskazane pole lub wykonawca już nie istnieje. Wybierz je ponownie.',
     tooLarge: 'Ta pozycja jest za duża. Skróć uwagi albo podziel ją na dwie.',
     invalid: 'Serwer nie przyjął tych danych. Sprawdź je i zapisz ponownie.',
