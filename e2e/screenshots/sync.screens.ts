@@ -95,7 +95,7 @@ captureScreen('sync-first-progress', async ({ page }) => {
 
 captureScreen('sync-first-interrupted', async ({ page }) => {
   await startFirstSync(page, (route) => route.abort());
-  await page.getByText('Dziennik nie jest jeszcze cały').waitFor();
+  await page.getByText('Dziennik nie jest jeszcze kompletny').waitFor();
 });
 
 captureScreen('history', ({ page, texts }) => openHistory(page, texts), {
