@@ -50,6 +50,8 @@ export class ConfirmedStore {
     private readonly storage: KeyValueStorage,
     private readonly keys: StorageKeys,
     private readonly onRecordChange: (key: string) => void,
+    /** Called between the batches of a long read. */
+    private readonly onBatchRead: () => void,
   ) {}
 
   get(key: string): SyncedRecord | undefined {
@@ -160,6 +162,7 @@ export class ConfirmedStore {
       (name) => this.buckets.get(name)?.revision !== manifest[name]?.revision,
     );
     for (let start = 0; start < staleNames.length; start += BUCKETS_PER_READ) {
+      if (start > 0) this.onBatchRead();
       await this.readBuckets(staleNames.slice(start, start + BUCKETS_PER_READ), manifest);
     }
     this.isLoaded = true;

@@ -81,6 +81,16 @@ describe('storage', () => {
     expect(device.snapshot.entries).toHaveLength(300);
   });
 
+  test('a refresh of several batches gives the entries in the same order as the pull', async () => {
+    await pullSixtyEntriesPerYear(20);
+    const expectedIds = device.snapshot.entries.map(({ id }) => id);
+
+    await device.restart();
+    await device.replica.refresh();
+
+    expect(device.snapshot.entries.map(({ id }) => id)).toEqual(expectedIds);
+  });
+
   test('splits a month of long notes into values below 200,000 characters', async () => {
     await pullEntries(300, () => ({ notes: 'x'.repeat(10_000) }));
 

@@ -46,11 +46,18 @@ export class LocalReplica {
   readonly confirmed: ConfirmedStore;
   readonly outbox: Outbox;
   private readonly changedKeys = new Set<string>();
+  private hasUnpublishedChanges = false;
 
   constructor(private readonly options: LocalReplicaOptions) {
-    const markChanged = (key: string): void => void this.changedKeys.add(key);
+    const markChanged = (key: string): void => {
+      this.changedKeys.add(key);
+      this.hasUnpublishedChanges = true;
+    };
     this.keys = getStorageKeys(options.userId);
-    this.confirmed = new ConfirmedStore(options.storage, this.keys, markChanged);
+    // Sorting each batch as it is read avoids one long task at the end of a large journal.
+    this.confirmed = new ConfirmedStore(options.storage, this.keys, markChanged, () =>
+      this.updateView(),
+    );
     this.outbox = new Outbox(options.storage, this.keys, markChanged);
   }
 
@@ -148,13 +155,17 @@ export class LocalReplica {
     return { kind, record, sequence: this.outbox.allocateSequence() } as QueuedVersion;
   }
 
-  private publishSnapshot(): void {
-    const unsentByKey =
-      this.changedKeys.size > 0
-        ? describeOutbox(this.outbox, this.confirmed)
-        : this.snapshot.unsentByKey;
+  private updateView(): void {
     this.view.update(this.changedKeys, (key) => this.getCurrent(key));
     this.changedKeys.clear();
+  }
+
+  private publishSnapshot(): void {
+    const unsentByKey = this.hasUnpublishedChanges
+      ? describeOutbox(this.outbox, this.confirmed)
+      : this.snapshot.unsentByKey;
+    this.hasUnpublishedChanges = false;
+    this.updateView();
     this.snapshot = {
       ...this.view.lists,
       profile: this.view.get('profile', PROFILE_KEY) ?? null,

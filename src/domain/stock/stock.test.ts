@@ -50,6 +50,19 @@ describe('calculateStock', () => {
     );
   });
 
+  test('subtracts each of several identical sprays', () => {
+    const sprays = [buildSpray({ dose: '0.2' }), buildSpray({ dose: '0.2' })];
+
+    expect(getStock([buildProductPurchase('5')], sprays)).toBe('4 l');
+  });
+
+  test('keeps apart sprays that differ only in their water rate', () => {
+    const line = { dose: '100', doseUnit: 'ml/100l' };
+    const sprays = [buildSpray(line, { waterLHa: '400' }), buildSpray(line, { waterLHa: '800' })];
+
+    expect(getStock([buildProductPurchase('5')], sprays)).toBe('2 l');
+  });
+
   test('subtracts the treated strips, not the whole quarter', () => {
     const spray = buildSpray(
       { dose: '3' },

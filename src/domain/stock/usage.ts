@@ -2,7 +2,7 @@
 import { Decimal } from '@/src/core/decimal';
 
 import { calculateTotalAmount, getTreatmentExtent, type Measure } from '../doses';
-import type { Entry, Plot } from '../records';
+import type { Entry, Plot, ProductLine, TreatmentDetail } from '../records';
 import { completeTreatment } from '../treatments/treatedPlots';
 
 export interface ProductUsage {
@@ -23,28 +23,50 @@ interface MutableProductUsage extends ProductUsage {
   amounts: Map<Measure, Decimal>;
 }
 
+interface LineGroup {
+  line: ProductLine;
+  treatment: TreatmentDetail;
+  lineCount: number;
+}
+
 export const EMPTY_USAGE: Usage = { entries: [], plots: [], byProductRef: new Map() };
 
 const ZERO = new Decimal(0);
 
-function applyEntry(
+/** Groups the done product lines that use the same amount, because decimal arithmetic is slow. */
+function groupLines(entries: readonly Entry[], plots: readonly Plot[]): LineGroup[] {
+  const groups = new Map<string, LineGroup>();
+  for (const entry of entries) {
+    if (entry.status !== 'done' || !entry.treatment) continue;
+    const treatment = completeTreatment(entry.treatment, entry, plots);
+    const { treatedPlots, waterLHa, treatedQuantity, treatedQuantityUnit } = treatment;
+    const areas = treatedPlots.map(({ areaHa }) => areaHa).join('+');
+    const extentKey = `${areas} ${waterLHa} ${treatedQuantity} ${treatedQuantityUnit}`;
+    for (const line of treatment.productLines) {
+      const key = `${extentKey} ${line.dose} ${line.doseUnit} ${line.productRef} ${line.productName}`;
+      const group = groups.get(key);
+      if (group) group.lineCount += 1;
+      else groups.set(key, { line, treatment, lineCount: 1 });
+    }
+  }
+  return [...groups.values()];
+}
+
+function applyEntries(
   usages: Map<string, MutableProductUsage>,
-  entry: Entry,
+  entries: readonly Entry[],
   plots: readonly Plot[],
   sign: 1 | -1,
 ): void {
-  if (entry.status !== 'done' || !entry.treatment) return;
-  const extent = getTreatmentExtent(completeTreatment(entry.treatment, entry, plots));
-  for (const line of entry.treatment.productLines) {
+  for (const { line, treatment, lineCount } of groupLines(entries, plots)) {
     const usage = usages.get(line.productRef) ?? { amounts: new Map(), unknownLineCount: 0 };
     usages.set(line.productRef, usage);
-    const amount = calculateTotalAmount(line, extent);
+    const amount = calculateTotalAmount(line, getTreatmentExtent(treatment));
     if (amount) {
       const total: Decimal = usage.amounts.get(amount.measure) ?? ZERO;
-      const { measure, value } = amount;
-      usage.amounts.set(measure, sign > 0 ? total.plus(value) : total.minus(value));
+      usage.amounts.set(amount.measure, total.plus(amount.value.times(sign * lineCount)));
     } else {
-      usage.unknownLineCount += sign;
+      usage.unknownLineCount += sign * lineCount;
     }
   }
 }
@@ -83,14 +105,14 @@ export function updateUsage(
     byProductRef.set(productRef, { ...usage, amounts: new Map(usage.amounts) });
   }
   if (previous.plots !== plots) {
-    for (const entry of previous.entries) {
-      if (entry.treatment?.treatedPlots.length !== 0) continue;
-      applyEntry(byProductRef, entry, previous.plots, -1);
-      applyEntry(byProductRef, entry, plots, 1);
-    }
+    const affected = previous.entries.filter(
+      ({ treatment }) => treatment?.treatedPlots.length === 0,
+    );
+    applyEntries(byProductRef, affected, previous.plots, -1);
+    applyEntries(byProductRef, affected, plots, 1);
   }
   const { removed, added } = diffEntries(previous.entries, entries);
-  for (const entry of removed) applyEntry(byProductRef, entry, plots, -1);
-  for (const entry of added) applyEntry(byProductRef, entry, plots, 1);
+  applyEntries(byProductRef, removed, plots, -1);
+  applyEntries(byProductRef, added, plots, 1);
   return { entries, plots, byProductRef };
 }
