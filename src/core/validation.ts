@@ -13,6 +13,10 @@ export interface DecimalLimits {
   maxFractionDigits?: number;
 }
 
+/** The server's limits for a short text and for notes. */
+export const MAX_TEXT_LENGTH = 500;
+export const MAX_NOTES_LENGTH = 20_000;
+
 const DEFAULT_MAX_FRACTION_DIGITS = 6;
 
 function getRequiredMessage(): string {

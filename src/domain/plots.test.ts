@@ -102,11 +102,16 @@ describe('reassignEntry', () => {
   test('names the target once when the entry already has it', () => {
     const entry = buildEntry({ plotIds: ['gala', 'pears', 'ligol'] });
 
-    expect(reassignEntry(entry, sourceIds, pears).plotIds).toEqual(['pears']);
+    expect(reassignEntry(entry, sourceIds, pears, plots).plotIds).toEqual(['pears']);
   });
 
   test('keeps every snapshot row of a done treatment', () => {
-    const { treatment } = reassignEntry(buildTreatment([gala, ligol, pears]), sourceIds, pears);
+    const { treatment } = reassignEntry(
+      buildTreatment([gala, ligol, pears]),
+      sourceIds,
+      pears,
+      plots,
+    );
 
     expect(treatment.treatedPlots).toMatchObject([
       {
@@ -121,16 +126,29 @@ describe('reassignEntry', () => {
     ]);
   });
 
+  test('records the source plots of a treatment that had no snapshots', () => {
+    const spray = buildTreatment([gala], { treatedPlots: [] });
+
+    expect(reassignEntry(spray, sourceIds, pears, plots).treatment.treatedPlots).toMatchObject([
+      { plotId: 'pears', name: 'Gala', crop: 'jabłoń', areaHa: '2.4' },
+    ]);
+  });
+
   test("gives a planned treatment the target's details and the summed area", () => {
     const plan = buildTreatment([gala, ligol], {}, { status: 'planned' });
 
-    expect(reassignEntry(plan, sourceIds, pears).treatment.treatedPlots).toMatchObject([
+    expect(reassignEntry(plan, sourceIds, pears, plots).treatment.treatedPlots).toMatchObject([
       { plotId: 'pears', name: 'Grusze', crop: 'grusza', eppoCode: 'PYUCO', areaHa: '4.3' },
     ]);
   });
 
   test('leaves the other plots of a treatment unchanged', () => {
-    const { plotIds } = reassignEntry(buildTreatment([gala, ligol]), new Set(['gala']), pears);
+    const { plotIds } = reassignEntry(
+      buildTreatment([gala, ligol]),
+      new Set(['gala']),
+      pears,
+      plots,
+    );
 
     expect(plotIds).toEqual(['pears', 'ligol']);
   });

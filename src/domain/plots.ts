@@ -5,6 +5,8 @@ import { Decimal, sumDecimals } from '@/src/core/decimal';
 import { getEntriesInRange } from './entries';
 import { getQuarters } from './ground';
 import type { Entry, Plot, TreatedPlot } from './records';
+import { mergeTreatedPlots } from './treatments/snapshots';
+import { completeTreatment, createPlotSnapshot } from './treatments/treatedPlots';
 
 export interface PlotNode {
   plot: Plot;
@@ -114,28 +116,34 @@ export function findBlockingEntries(
 }
 
 /** A plan describes future work, so its rows for `target` merge and take the target's details. */
-function mergePlannedRows(treatedPlots: readonly TreatedPlot[], target: Plot): TreatedPlot[] {
-  const { id: plotId, name, crop, eppoCode, parcelIds, aidFieldLabel } = target;
-  const targetRows = treatedPlots.filter((row) => row.plotId === plotId);
-  const otherRows = treatedPlots.filter((row) => row.plotId !== plotId);
-  if (targetRows.length === 0) return otherRows;
-  const areaHa = sumDecimals(targetRows.map((row) => row.areaHa)).toString();
-  return [...otherRows, { plotId, areaHa, name, crop, eppoCode, parcelIds, aidFieldLabel }];
+function mergePlannedRows(
+  treatedPlots: readonly TreatedPlot[],
+  target: Plot,
+  plots: readonly Plot[],
+): TreatedPlot[] {
+  return mergeTreatedPlots(treatedPlots).map((row) =>
+    row.plotId === target.id ? { ...createPlotSnapshot(target, plots), areaHa: row.areaHa } : row,
+  );
 }
 
 /**
  * Links `entry` to `target` instead of `sourceIds`. The treated area never changes. A done or
  * cancelled treatment keeps every snapshot row, so several rows may then share one `plotId`.
  */
-export function reassignEntry(entry: Entry, sourceIds: ReadonlySet<string>, target: Plot): Entry {
+export function reassignEntry(
+  entry: Entry,
+  sourceIds: ReadonlySet<string>,
+  target: Plot,
+  plots: readonly Plot[],
+): Entry {
   const replaceId = (plotId: string): string => (sourceIds.has(plotId) ? target.id : plotId);
   const plotIds = [...new Set(entry.plotIds.map(replaceId))];
   if (!entry.treatment) return { ...entry, plotIds };
 
-  const rows = entry.treatment.treatedPlots.map((row) => ({
+  const rows = completeTreatment(entry.treatment, entry, plots).treatedPlots.map((row) => ({
     ...row,
     plotId: replaceId(row.plotId),
   }));
-  const treatedPlots = entry.status === 'planned' ? mergePlannedRows(rows, target) : rows;
+  const treatedPlots = entry.status === 'planned' ? mergePlannedRows(rows, target, plots) : rows;
   return { ...entry, plotIds, treatment: { ...entry.treatment, treatedPlots } };
 }

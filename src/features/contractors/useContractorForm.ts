@@ -4,7 +4,12 @@ import * as v from 'valibot';
 import { useEditorForm, type EditorForm } from '@/src/components/form/useEditorForm';
 import { i18n } from '@/src/core/i18n/i18n';
 import { createId } from '@/src/core/ids';
-import { createOptionalTextSchema, createRequiredTextSchema } from '@/src/core/validation';
+import {
+  createOptionalTextSchema,
+  createRequiredTextSchema,
+  MAX_NOTES_LENGTH,
+  MAX_TEXT_LENGTH,
+} from '@/src/core/validation';
 import type { Contractor } from '@/src/domain/records';
 import { saveRecord } from '@/src/stores/records';
 
@@ -14,8 +19,6 @@ export interface ContractorFormValues {
   notes: string;
 }
 
-const MAX_TEXT_LENGTH = 500;
-const MAX_NOTES_LENGTH = 20_000;
 /** 3 to 15 digits (the E.164 limit), with an optional plus and the usual separators. */
 const PHONE_PATTERN = /^\(?\+?(?:[\s().-]*\d){3,15}$/;
 

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/src/components/Button';
-import { FieldRow } from '@/src/components/form/FieldRow';
+import { SPACING } from '@/src/core/theme/tokens';
 
 interface FilterSheetFooterProps {
   resultCount: number;
@@ -18,14 +19,24 @@ export function FilterSheetFooter({
 }: FilterSheetFooterProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <FieldRow weights={[1, 4]}>
+    <View style={styles.row}>
       <Button
         variant="outline"
         label={t('common.actions.clear')}
         isDisabled={!onClear}
         onPress={() => onClear?.()}
       />
-      <Button label={t('journal.filters.showResults', { count: resultCount })} onPress={onClose} />
-    </FieldRow>
+      <View style={styles.mainAction}>
+        <Button
+          label={t('journal.filters.showResults', { count: resultCount })}
+          onPress={onClose}
+        />
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  mainAction: { flexGrow: 1, flexShrink: 1 },
+});

@@ -32,7 +32,7 @@ export async function deletePlot(plot: Plot, target?: Plot): Promise<void> {
   const deletedIds = new Set(deletedPlots.map(({ id }) => id));
   const entryChanges = findBlockingEntries(plot, plots, entries).map((entry): RecordChange => {
     if (!target) throw new Error(`Plot "${plot.id}" has entries, so target is required`);
-    return { kind: 'entries', draft: reassignEntry(entry, deletedIds, target) };
+    return { kind: 'entries', draft: reassignEntry(entry, deletedIds, target, plots) };
   });
   const deletedAt = new Date().toISOString();
   // Quarters go first, so that the server never holds a live quarter of a deleted plot.

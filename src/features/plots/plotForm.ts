@@ -8,6 +8,8 @@ import {
   createOptionalTextSchema,
   createRequiredDecimalSchema,
   createRequiredTextSchema,
+  MAX_NOTES_LENGTH,
+  MAX_TEXT_LENGTH,
 } from '@/src/core/validation';
 import { convertFromHectares, convertToHectares } from '@/src/domain/ground';
 import { parseParcelIds } from '@/src/domain/plots';
@@ -36,8 +38,6 @@ export interface PlotFormSource {
 }
 
 const MAX_NAME_LENGTH = 60;
-const MAX_TEXT_LENGTH = 500;
-const MAX_NOTES_LENGTH = 20_000;
 const MAX_PARCEL_COUNT = 200;
 const MAX_AREA_HA = 10_000;
 /** Both keep six fraction digits of a hectare. */

@@ -5,14 +5,14 @@ import {
   createOptionalIntegerSchema,
   createOptionalTextSchema,
   createRequiredTextSchema,
+  MAX_NOTES_LENGTH,
+  MAX_TEXT_LENGTH,
 } from '@/src/core/validation';
 import { getCropKey } from '@/src/domain/crops';
 import type { Draft, MyProduct } from '@/src/domain/records';
 
 import { areNamesEqual, PRODUCT_KINDS, type LabelValues, type ProductKind } from './myProducts';
 
-const MAX_TEXT_LENGTH = 500;
-const MAX_NOTES_LENGTH = 20_000;
 const MAX_PHI_DAYS = 365;
 const MAX_APPLICATION_COUNT = 99;
 
