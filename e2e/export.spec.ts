@@ -112,6 +112,25 @@ test('a range without entries says so and offers no file', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Pobierz plik' })).toBeDisabled();
 });
 
+test('a crop picked from the readiness card gives a replanted treatment its EPPO code', async ({
+  page,
+}) => {
+  const plot = buildPlot({ parcelIds: [PARCEL_ID] });
+  const formerPlot = { ...plot, crop: 'stare grusze', eppoCode: null };
+  const entries = [buildTreatment([formerPlot], {}, { date: `${SEASON}-01-02T08:00:00.000Z` })];
+  await openApp(page, await createAccount({ records: { plots: [plot], entries } }), '/export');
+
+  await page.getByRole('button', { name: /Brak kodu EPPO/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByLabel(/Szukaj/)
+    .fill('grusza');
+  await page.getByRole('dialog').getByRole('radio', { name: /PYUCO/ }).first().click();
+
+  await expect(page.getByText('1 z 1')).toBeVisible();
+  expect((await downloadFile(page, 'CSV')).content.toString()).toContain(';stare grusze;PYUCO;');
+});
+
 test('a parcel id entered from the readiness card completes a past treatment', async ({ page }) => {
   await openApp(page, await createAccount({ records: buildRecords() }), '/export');
   await expect(page.getByText('0 z 1')).toBeVisible();

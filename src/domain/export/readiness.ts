@@ -19,7 +19,8 @@ export type MissingField =
 
 /** A value entered in a plot or a product completes every treatment that lacks it. */
 interface GapTarget {
-  kind: 'plots' | 'products' | 'register' | 'entries';
+  /** `crops`: a crop that only snapshots still name. Its `id` is that name. */
+  kind: 'plots' | 'crops' | 'products' | 'register' | 'entries';
   id: string;
   /** The plot or product that lacks the value. */
   name: string;
@@ -45,17 +46,21 @@ export interface Readiness {
 function findPlotGaps(treatedPlot: TreatedPlot, entry: Entry, scope: ExportScope): Gap[] {
   const plot = scope.plotsById.get(treatedPlot.plotId);
   const parent = plot?.parentId ? scope.plotsById.get(plot.parentId) : undefined;
-  const createTarget = (source: { id: string; name: string } | undefined): GapTarget =>
-    source
-      ? { kind: 'plots', id: source.id, name: source.name }
-      : { kind: 'entries', id: entry.id, name: treatedPlot.name };
+  const locationSource = parent ?? plot;
   const gaps: Gap[] = [];
   if (treatedPlot.parcelIds.length === 0) {
-    gaps.push({ field: 'parcelId', target: createTarget(parent ?? plot) });
+    const target: GapTarget = locationSource
+      ? { kind: 'plots', id: locationSource.id, name: locationSource.name }
+      : { kind: 'entries', id: entry.id, name: treatedPlot.name };
+    gaps.push({ field: 'parcelId', target });
   }
   if (!treatedPlot.eppoCode) {
-    const source = plot?.crop === treatedPlot.crop ? plot : undefined;
-    gaps.push({ field: 'eppoCode', target: createTarget(source) });
+    const { crop } = treatedPlot;
+    const target: GapTarget =
+      plot?.crop === crop
+        ? { kind: 'plots', id: plot.id, name: plot.name }
+        : { kind: 'crops', id: crop, name: crop };
+    gaps.push({ field: 'eppoCode', target });
   }
   return gaps;
 }
@@ -157,4 +162,13 @@ export function assessReadiness(scope: ExportScope): Readiness {
       (first, second) => second.entries.length - first.entries.length,
     ),
   };
+}
+
+/** Stores `eppoCode` in the entry's snapshots of `crop` that have none. */
+export function fillEppoCode(entry: Entry, crop: string, eppoCode: string): Entry {
+  if (!entry.treatment) return entry;
+  const treatedPlots = entry.treatment.treatedPlots.map((snapshot) =>
+    snapshot.crop === crop && !snapshot.eppoCode ? { ...snapshot, eppoCode } : snapshot,
+  );
+  return { ...entry, treatment: { ...entry.treatment, treatedPlots } };
 }

@@ -9,6 +9,7 @@ import { Button } from '@/src/components/Button';
 import { RowCard } from '@/src/components/Card';
 import { Icon } from '@/src/components/Icon';
 import { Section } from '@/src/components/layout/Section';
+import { showErrorToast, showToast } from '@/src/components/overlays/Toast';
 import { ProgressBar } from '@/src/components/ProgressBar';
 import { Text } from '@/src/components/Text';
 import { Touchable } from '@/src/components/Touchable';
@@ -16,19 +17,21 @@ import { useFormatter } from '@/src/core/formatter';
 import { joinDetails } from '@/src/core/text';
 import { SPACING } from '@/src/core/theme/tokens';
 import { getEntryDay } from '@/src/domain/entries';
-import { assessReadiness, type ReadinessGap } from '@/src/domain/export/readiness';
+import { assessReadiness, fillEppoCode, type ReadinessGap } from '@/src/domain/export/readiness';
 import type { ExportScope } from '@/src/domain/export/scope';
+import { CropSheet, type CropChoice } from '@/src/features/plots/CropField';
+import { findRecord, saveRecords } from '@/src/stores/records';
 
 const INITIAL_GAP_COUNT = 4;
 const GAP_PAGE_SIZE = 20;
 
 function getEditorHref({ field, target: { kind, id } }: ReadinessGap): Href {
   if (kind === 'register') return `/register/${id}`;
-  if (kind !== 'plots') return `/${kind}/${id}/edit`;
+  if (kind === 'products' || kind === 'entries') return `/${kind}/${id}/edit`;
   return `/plots/${id}/edit?focus=${field === 'parcelId' ? 'parcelIds' : 'eppoCode'}`;
 }
 
-function GapRow({ gap }: { gap: ReadinessGap }): ReactNode {
+function GapRow({ gap, onPress }: { gap: ReadinessGap; onPress: () => void }): ReactNode {
   const { t } = useTranslation();
   const { formatDay } = useFormatter();
   const [entry] = gap.entries;
@@ -37,7 +40,7 @@ function GapRow({ gap }: { gap: ReadinessGap }): ReactNode {
       ? formatDay(getEntryDay(entry), 'numeric')
       : t('exporting.readiness.treatmentCount', { count: gap.entries.length });
   return (
-    <Touchable onPress={() => router.push(getEditorHref(gap))} style={styles.row}>
+    <Touchable onPress={onPress} style={styles.row}>
       <Icon icon={TriangleAlert} size={20} color="warning" />
       <View style={[styles.line, styles.fill]}>
         <View style={styles.label}>
@@ -55,8 +58,26 @@ function GapRow({ gap }: { gap: ReadinessGap }): ReactNode {
 export function ReadinessCard({ scope }: { scope: ExportScope }): ReactNode {
   const { t } = useTranslation();
   const [visibleGapCount, setVisibleGapCount] = useState(INITIAL_GAP_COUNT);
+  const [cropGap, setCropGap] = useState<ReadinessGap | null>(null);
   const { treatmentCount, completeCount, gaps } = assessReadiness(scope);
   if (treatmentCount === 0) return null;
+
+  function openFix(gap: ReadinessGap): void {
+    if (gap.target.kind === 'crops') setCropGap(gap);
+    else router.push(getEditorHref(gap));
+  }
+
+  function saveEppoCode({ entries, target }: ReadinessGap, { eppoCode }: CropChoice): void {
+    if (!eppoCode) {
+      showToast(t('exporting.readiness.cropWithoutCode'), 'error');
+      return;
+    }
+    // A sync may have changed the entries while the sheet was open.
+    const drafts = entries
+      .flatMap(({ id }) => findRecord('entries', id) ?? [])
+      .map((entry) => fillEppoCode(entry, target.id, eppoCode));
+    saveRecords(drafts.map((draft) => ({ kind: 'entries', draft }))).catch(showErrorToast);
+  }
 
   const remaining = gaps.length - visibleGapCount;
   return (
@@ -72,7 +93,7 @@ export function ReadinessCard({ scope }: { scope: ExportScope }): ReactNode {
           <ProgressBar fraction={completeCount / treatmentCount} />
         </View>
         {gaps.slice(0, visibleGapCount).map((gap) => (
-          <GapRow key={`${gap.field} ${gap.target.id}`} gap={gap} />
+          <GapRow key={`${gap.field} ${gap.target.id}`} gap={gap} onPress={() => openFix(gap)} />
         ))}
         {remaining > 0 && (
           <Button
@@ -89,6 +110,14 @@ export function ReadinessCard({ scope }: { scope: ExportScope }): ReactNode {
         )}
       </RowCard>
       {gaps.length > 0 && <Text variant="secondary">{t('exporting.readiness.neverBlocks')}</Text>}
+      {cropGap && (
+        <CropSheet
+          title={t('exporting.readiness.cropCodeTitle', { crop: cropGap.target.name })}
+          value=""
+          onPick={(choice) => saveEppoCode(cropGap, choice)}
+          onClose={() => setCropGap(null)}
+        />
+      )}
     </Section>
   );
 }

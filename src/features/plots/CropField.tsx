@@ -83,7 +83,7 @@ function listCropOptions(plots: readonly Plot[], query: string, language: Langua
   return [...options.values()];
 }
 
-function CropSheet({ title, value, onPick, onClose }: CropSheetProps): ReactNode {
+export function CropSheet({ title, value, onPick, onClose }: CropSheetProps): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormatter();
   const { isProfessional } = useEntrySettings();

@@ -44,6 +44,8 @@ export const exporting = {
     allComplete: 'Nothing is missing from the record.',
     neverBlocks: 'Missing values never block the export.',
     fix: 'Fill in',
+    cropCodeTitle: 'EPPO code: {{crop}}',
+    cropWithoutCode: 'This crop has no EPPO code. Choose one that has a code.',
     showMore: 'Show more ({{remaining}})',
     treatmentCount_one: '{{count}}\u00a0treatment',
     treatmentCount_other: '{{count}}\u00a0treatments',

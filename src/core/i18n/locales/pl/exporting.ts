@@ -45,6 +45,8 @@ export const exporting = {
     allComplete: 'W ewidencji niczego nie brakuje.',
     neverBlocks: 'Braki nie blokują eksportu.',
     fix: 'Uzupełnij',
+    cropCodeTitle: 'Kod EPPO: {{crop}}',
+    cropWithoutCode: 'Ta uprawa nie ma kodu EPPO. Wybierz uprawę z kodem.',
     showMore: 'Pokaż kolejne ({{remaining}})',
     treatmentCount_one: '{{count}}\u00a0zabieg',
     treatmentCount_few: '{{count}}\u00a0zabiegi',
