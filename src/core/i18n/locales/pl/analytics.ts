@@ -1,7 +1,7 @@
 export const analytics = {
   title: 'Analizy',
   season: 'Sezon',
-  previousValue: 'W {{year}}: {{value}}',
+  previousValue: 'Sezon {{year}}: {{value}}',
   showAll: 'Pokaż wszystkie ({{total}})',
   empty: {
     title: 'Brak danych z sezonu {{year}}',
