@@ -32,6 +32,7 @@ test('answers unknown for a product without uses', () => {
 
 test.each([
   ['pszenica ozima', 'ściernisko (po zbiorze; przed rozpoczęciem upraw pożniwnych)'],
+  ['pszenica', 'pszenica ozima'],
   ['marchew', 'ogródki działkowe'],
   ['jabłoń', 'szkółki drzew owocowych'],
   ['szpinak', 'rośliny warzywne uprawiane na młode liście'],

@@ -60,15 +60,17 @@ function mayCoverCrop(registerCrop: string, { group, eppoCode }: Crop): boolean 
 
 function checkSingleCrop(product: RegisterProduct, crop: string, isIndoors: boolean): CropCheck {
   const listedCrops = findCropUses(product, crop).map((use) => use.crop);
+  const catalogCrop = findCrop(crop);
   if (listedCrops.length > 0) {
+    // Free text such as "pszenica" also matches a use for only one of its kinds.
+    const isNamed = catalogCrop || listedCrops.some((text) => foldText(text) === foldText(crop));
     // A plot does not record whether it is under cover.
     const isCovered = isIndoors || isUnderCoverOnly(crop);
-    return isCovered || !listedCrops.every(isUnderCoverOnly)
+    return isNamed && (isCovered || !listedCrops.every(isUnderCoverOnly))
       ? { status: 'ok' }
       : { status: 'unknown', registerCrops: listedCrops };
   }
   // Free text outside the crop catalog may be another name of a listed crop.
-  const catalogCrop = findCrop(crop);
   if (!catalogCrop || product.uses.length === 0) return { status: 'unknown', registerCrops: [] };
   const registerCrops = [...new Set(product.uses.map((use) => use.crop))].filter((registerCrop) =>
     mayCoverCrop(registerCrop, catalogCrop),

@@ -93,6 +93,13 @@ describe('limits of 0.125 and 0.2 kg/ha for two threats', () => {
     expect(runCheck(uses, dose, 'kg/ha').status).toBe(expectedStatus);
   });
 
+  test('names the threats of each dose when it cannot choose between them', () => {
+    expect(runCheck(uses, '0.15', 'kg/ha').registerTexts).toEqual([
+      'jabłoń · mszyce\n0.125 kg/ha',
+      'jabłoń · owocówka jabłkóweczka, bawełnica korówka\n0.2 kg/ha',
+    ]);
+  });
+
   test.each([
     ['mszyce', 'warning'],
     ['Bawełnica korówka', 'ok'],

@@ -1,8 +1,12 @@
 import type { Decimal } from '@/src/core/decimal';
+import { joinDetails } from '@/src/core/text';
 
 import { normalizeDose, type Dose, type NormalizedDose } from '../doses';
 import type { RegisterProduct } from '../records';
+import { splitThreatNames } from '../threats';
 import { findApplicableUses, type DoseLimit, type RegisterUse } from './registerUses';
+
+const MAX_LISTED_THREAT_COUNT = 3;
 
 type UnknownCause = 'noLimit' | 'otherMeasure' | 'noWaterRate' | 'severalLimits';
 
@@ -31,12 +35,23 @@ function isConvertibleByWaterRate(first: NormalizedDose, second: NormalizedDose)
   return bases.includes('ha') && bases.includes('waterL');
 }
 
+function describeUse({ crop, threat }: RegisterUse): string {
+  const names = splitThreatNames(threat);
+  const listedNames = names.slice(0, MAX_LISTED_THREAT_COUNT).join(', ');
+  return joinDetails([
+    crop,
+    names.length > MAX_LISTED_THREAT_COUNT ? `${listedNames}…` : listedNames,
+  ]);
+}
+
+/** Of several uses with different doses, each text is headed by its crop and threats. */
 function createUnknownCheck(cause: UnknownCause, uses: readonly RegisterUse[]): DoseCheck {
-  return {
-    status: 'unknown',
-    cause,
-    registerTexts: [...new Set(uses.map((use) => use.dose).filter(Boolean))],
-  };
+  const dosedUses = uses.filter(({ dose }) => dose);
+  const hasSeveralTexts = dosedUses.some(({ dose }) => dose !== dosedUses[0]?.dose);
+  const texts = dosedUses.map((use) =>
+    hasSeveralTexts ? `${describeUse(use)}\n${use.dose}` : use.dose,
+  );
+  return { status: 'unknown', cause, registerTexts: [...new Set(texts)] };
 }
 
 function checkCropDose(product: RegisterProduct, crop: string, input: DoseCheckInput): DoseCheck {

@@ -27,6 +27,9 @@ interface EntryContentProps {
   children?: ReactNode;
 }
 
+/** A longer title, as of a tank mix, is set smaller so that it does not fill the screen. */
+const MAX_LARGE_TITLE_LENGTH = 40;
+
 /** Everything in an entry, read-only. */
 export function EntryContent({
   entry: storedEntry,
@@ -42,6 +45,7 @@ export function EntryContent({
   const { title } = useEntryDescription(entry);
   const { day, time } = getEntryWallClock(entry);
   const { type, notes } = entry;
+  const heading = type === 'note' ? t('entries.types.note') : title;
   const notesCard = notes ? (
     <Card>
       <Text selectable>{notes}</Text>
@@ -51,8 +55,12 @@ export function EntryContent({
   return (
     <Column gap="lg">
       <Column gap="sm">
-        <Text variant="title" role="heading" aria-level={isCurrent ? 1 : 2}>
-          {type === 'note' ? t('entries.types.note') : title}
+        <Text
+          variant={heading.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+          role="heading"
+          aria-level={isCurrent ? 1 : 2}
+        >
+          {heading}
         </Text>
         <Text color="textSecondary">
           {joinDetails([capitalizeText(formatDay(day, 'weekdayFull')), time])}

@@ -29,7 +29,7 @@ export const checks = {
   applications: {
     title: 'Za dużo zabiegów w sezonie.',
     message:
-      '{{plotName}}: razem z tym zabiegiem {{applicationCount}}, a limit dla środka to {{maxApplications}}.',
+      '{{plotName}}: łącznie z tym – {{applicationCount}}, a limit dla tego środka to {{maxApplications}}.',
     withinLimit: 'zabieg\u00a0{{applicationCount}}\u00a0z\u00a0{{maxApplications}}',
   },
   passed: 'Zgodne: {{subjects}}',
