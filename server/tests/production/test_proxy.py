@@ -131,6 +131,17 @@ def test_limits_codes_by_the_real_client_address(nginx, smtp, connection):
     assert statuses == [200, 429, 200]
 
 
+def test_limits_billing_requests(client):
+    responses = [client.post("/billing/purchases") for _ in range(40)]
+
+    assert responses[0].status_code == 401
+    assert (429, "rate_limited") in [(each.status_code, each.json()["code"]) for each in responses]
+
+
+def test_does_not_limit_other_requests(client):
+    assert {client.get("/sync").status_code for _ in range(40)} == {401}
+
+
 def test_refuses_a_large_body_in_the_apis_error_shape(device):
     response = device.put_record("entries", build_entry(notes="x" * 1024 * 1024))
 
