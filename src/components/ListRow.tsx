@@ -4,7 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SIZES, SPACING, type TextVariant, type Tone } from '@/src/core/theme/tokens';
 
@@ -23,6 +23,9 @@ interface RowContentProps {
   children?: ReactNode;
 }
 
+/** Above this the icon would leave so few letters a line that product names break mid-word. */
+const MAX_FONT_SCALE_WITH_ICON = 1.5;
+
 function RowContent({
   title,
   titleVariant = 'bodyStrong',
@@ -31,9 +34,10 @@ function RowContent({
   tone,
   children,
 }: RowContentProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.content}>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && fontScale <= MAX_FONT_SCALE_WITH_ICON && <IconTile icon={icon} tone={tone} />}
       <View style={styles.texts}>
         <Text variant={titleVariant}>{title}</Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
