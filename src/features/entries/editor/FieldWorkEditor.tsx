@@ -5,7 +5,11 @@ import * as v from 'valibot';
 import { SegmentsField } from '@/src/components/form/SelectField';
 import { DecimalField, TextField } from '@/src/components/form/TextField';
 import { useFormatter } from '@/src/core/formatter';
-import { createOptionalDecimalSchema, createRequiredTextSchema } from '@/src/core/validation';
+import {
+  createOptionalDecimalSchema,
+  createRequiredTextSchema,
+  MAX_TEXT_LENGTH,
+} from '@/src/core/validation';
 import { ContractorField } from '@/src/features/contractors/ContractorField';
 
 import type { EntryEditorProps } from './EntryEditorProps';
@@ -16,7 +20,7 @@ import {
   getEntryValues,
   requiredPlotIdsSchema,
 } from './entryValues';
-import { MAX_QUANTITY, MAX_SHORT_TEXT_LENGTH } from './limits';
+import { MAX_QUANTITY } from './limits';
 import { NotesField } from './NotesField';
 import { PlotChips } from './PlotChips';
 import { useEntryForm } from './useEntryForm';
@@ -33,7 +37,7 @@ const fieldWorkSchema = v.variant('workType', [
   v.object({
     ...sharedEntries,
     workType: v.literal('other'),
-    otherLabel: createRequiredTextSchema(MAX_SHORT_TEXT_LENGTH),
+    otherLabel: createRequiredTextSchema(MAX_TEXT_LENGTH),
   }),
 ]);
 

@@ -7,7 +7,11 @@ import { SegmentsField } from '@/src/components/form/SelectField';
 import { DecimalField } from '@/src/components/form/TextField';
 import { useFormatter } from '@/src/core/formatter';
 import { i18n } from '@/src/core/i18n/i18n';
-import { createRequiredDecimalSchema, createRequiredTextSchema } from '@/src/core/validation';
+import {
+  createRequiredDecimalSchema,
+  createRequiredTextSchema,
+  MAX_TEXT_LENGTH,
+} from '@/src/core/validation';
 import { CropField } from '@/src/features/plots/CropField';
 import { findRecord } from '@/src/stores/records';
 
@@ -16,7 +20,7 @@ import { useRecentEntries } from '../useRecentEntries';
 import type { EntryEditorProps } from './EntryEditorProps';
 import { EntryEditorScreen } from './EntryEditorScreen';
 import { applyEntryValues, entrySchema, getEntryValues } from './entryValues';
-import { MAX_QUANTITY, MAX_SHORT_TEXT_LENGTH } from './limits';
+import { MAX_QUANTITY } from './limits';
 import { NotesField } from './NotesField';
 import { PlotChips } from './PlotChips';
 import { useEntryForm } from './useEntryForm';
@@ -29,7 +33,7 @@ const harvestSchema = v.object({
     v.array(v.string()),
     v.nonEmpty(() => i18n.t('entries.validation.plotRequired')),
   ),
-  crop: createRequiredTextSchema(MAX_SHORT_TEXT_LENGTH),
+  crop: createRequiredTextSchema(MAX_TEXT_LENGTH),
   quantity: createRequiredDecimalSchema({ max: MAX_QUANTITY }),
   unit: v.picklist(HARVEST_UNITS),
 });

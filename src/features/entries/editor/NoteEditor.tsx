@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
 import { TextField } from '@/src/components/form/TextField';
-import { createRequiredTextSchema } from '@/src/core/validation';
+import { createRequiredTextSchema, MAX_NOTES_LENGTH } from '@/src/core/validation';
 
 import type { EntryEditorProps } from './EntryEditorProps';
 import { EntryEditorScreen } from './EntryEditorScreen';
 import { applyEntryValues, entrySchema, getEntryValues } from './entryValues';
-import { MAX_NOTES_LENGTH } from './limits';
 import { PlotChips } from './PlotChips';
 import { useEntryForm } from './useEntryForm';
 

@@ -3,12 +3,12 @@ import * as v from 'valibot';
 
 import { toEntryDate, type Day, type Time, type WallClock } from '@/src/core/dates';
 import { i18n } from '@/src/core/i18n/i18n';
-import { createOptionalTextSchema } from '@/src/core/validation';
+import { createOptionalTextSchema, MAX_NOTES_LENGTH } from '@/src/core/validation';
 import { getEntryWallClock } from '@/src/domain/entries';
 import type { Draft, Entry, EntryStatus } from '@/src/domain/records';
 import { getDefaultReminderAt, moveReminder } from '@/src/domain/reminders';
 
-import { MAX_NOTES_LENGTH, MAX_PLOT_COUNT } from './limits';
+import { MAX_PLOT_COUNT } from './limits';
 
 export interface EntryValues {
   status: EntryStatus;

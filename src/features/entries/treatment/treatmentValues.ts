@@ -8,6 +8,7 @@ import {
   createOptionalDecimalSchema,
   createOptionalTextSchema,
   createRequiredDecimalSchema,
+  MAX_TEXT_LENGTH,
 } from '@/src/core/validation';
 import { DOSE_UNITS } from '@/src/domain/doses';
 import { convertFromHectares } from '@/src/domain/ground';
@@ -29,7 +30,7 @@ import {
   requiredPlotIdsSchema,
   type EntryValues,
 } from '../editor/entryValues';
-import { MAX_PRODUCT_LINE_COUNT, MAX_QUANTITY, MAX_SHORT_TEXT_LENGTH } from '../editor/limits';
+import { MAX_PRODUCT_LINE_COUNT, MAX_QUANTITY } from '../editor/limits';
 
 export const TREATMENT_KINDS = ['protection', 'fertilising'] as const;
 export const USE_TYPES = ['surface', 'closedSpace', 'seed'] as const;
@@ -82,7 +83,7 @@ export const treatmentSchema = v.object({
   threatId: v.nullable(v.string()),
   threatName: v.nullable(v.string()),
   waterLHa: createOptionalDecimalSchema({ min: 0, max: MAX_QUANTITY }),
-  sprayer: createOptionalTextSchema(MAX_SHORT_TEXT_LENGTH),
+  sprayer: createOptionalTextSchema(MAX_TEXT_LENGTH),
   temperature: createOptionalDecimalSchema({ min: -60, max: 60 }),
   tempSource: v.nullable(v.picklist(['auto', 'manual'])),
   wind: createOptionalDecimalSchema({ min: 0, max: 100 }),
