@@ -6,7 +6,9 @@ declare const kroplikDev: FakeDeviceState;
 
 /** Returns the instants of the reminders that the fake phone would deliver. */
 export function getReminderInstants(page: Page) {
-  return page.evaluate(() => Object.values(kroplikDev.scheduledReminders ?? {}).map(({ at }) => at));
+  return page.evaluate(() =>
+    Object.values(kroplikDev.scheduledReminders ?? {}).map(({ at }) => at),
+  );
 }
 
 export function approvePendingPurchase(page: Page) {
