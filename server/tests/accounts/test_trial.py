@@ -12,7 +12,7 @@ def trial_entries(device):
 
 
 @pytest.fixture
-def subscribe(connection):
+def activate_subscription(connection):
     def set_expiry(interval):
         connection.execute(
             "UPDATE entitlements SET status = 'active', expires_at = now() + %s::interval",
@@ -71,19 +71,19 @@ def test_accepts_a_refused_entry_after_subscribing(device, trial_entries, subscr
     entry = build_entry()
     refusal = device.put_record("entries", entry)
 
-    subscribe("1 year")
+    activate_subscription("1 year")
 
     assert [refusal.status_code, device.put_record("entries", entry).status_code] == [402, 200]
 
 
 def test_the_limit_applies_again_after_expiry(device, trial_entries, subscribe):
-    subscribe("-1 minute")
+    activate_subscription("-1 minute")
 
     assert device.put_record("entries", build_entry()).status_code == 402
 
 
 def test_an_expired_account_still_pulls_its_entries(device, trial_entries, subscribe):
-    subscribe("-1 minute")
+    activate_subscription("-1 minute")
 
     page = device.pull_page()
 

@@ -15,7 +15,7 @@ def request_code(client):
 
 
 @pytest.fixture
-def verify(client):
+def verify_code(client):
     return lambda code, email=EMAIL: client.post(
         "/auth/verify", json={"email": email, "code": code}
     )
@@ -35,17 +35,17 @@ def advance_clock(**duration):
     return time_machine.travel(datetime.now(UTC) + timedelta(**duration))
 
 
-def test_first_sign_in_creates_a_trial_account_without_a_profile(code, verify):
-    result = verify(code).json()
+def test_first_sign_in_creates_a_trial_account_without_a_profile(code, verify_code):
+    result = verify_code(code).json()
 
     assert (result["email"], result["profile"]) == (EMAIL, None)
     assert result["entitlement"] == {"status": "trial", "expiresAt": None, "entriesUsed": 0}
 
 
-def test_ignores_case_and_outer_spaces_of_the_address(device, request_code, verify, mailer):
+def test_ignores_case_and_outer_spaces_of_the_address(device, request_code, verify_code, mailer):
     request_code("  Grower@Example.COM ")
 
-    response = verify(mailer.find_code(EMAIL), email="GROWER@example.com ")
+    response = verify_code(mailer.find_code(EMAIL), email="GROWER@example.com ")
 
     assert response.json()["userId"] == device.user_id
 
@@ -68,44 +68,44 @@ def test_stores_neither_the_code_nor_the_client_address(code, connection):
     assert (len(bytes.fromhex(code_hash)), len(bytes.fromhex(client_hash))) == (32, 32)
 
 
-def test_refuses_a_wrong_code(code, verify):
-    response = verify(build_wrong_code(code))
+def test_refuses_a_wrong_code(code, verify_code):
+    response = verify_code(build_wrong_code(code))
 
     assert (response.status_code, response.json()["code"]) == (400, "invalid_code")
 
 
-def test_refuses_the_code_of_another_address(code, verify):
-    assert verify(code, email="other@example.com").status_code == 400
+def test_refuses_the_code_of_another_address(code, verify_code):
+    assert verify_code(code, email="other@example.com").status_code == 400
 
 
-def test_a_code_works_once_even_in_parallel(code, verify):
+def test_a_code_works_once_even_in_parallel(code, verify_code):
     with ThreadPoolExecutor(4) as executor:
-        statuses = [response.status_code for response in executor.map(verify, [code] * 4)]
+        statuses = [response.status_code for response in executor.map(verify_code, [code] * 4)]
 
     assert sorted(statuses) == [200, 400, 400, 400]
 
 
 @pytest.mark.parametrize(("minutes", "expected_status"), [(9, 200), (10, 400)])
-def test_a_code_is_valid_for_ten_minutes(code, verify, minutes, expected_status):
+def test_a_code_is_valid_for_ten_minutes(code, verify_code, minutes, expected_status):
     with advance_clock(minutes=minutes):
-        assert verify(code).status_code == expected_status
+        assert verify_code(code).status_code == expected_status
 
 
 @pytest.mark.parametrize(("wrong_count", "expected_status"), [(4, 200), (5, 400)])
-def test_a_code_allows_five_attempts(code, verify, wrong_count, expected_status):
+def test_a_code_allows_five_attempts(code, verify_code, wrong_count, expected_status):
     with ThreadPoolExecutor(wrong_count) as executor:
-        list(executor.map(verify, [build_wrong_code(code)] * wrong_count))
+        list(executor.map(verify_code, [build_wrong_code(code)] * wrong_count))
 
-    assert verify(code).status_code == expected_status
+    assert verify_code(code).status_code == expected_status
 
 
-def test_a_new_code_replaces_the_previous_one(request_code, verify, monkeypatch):
+def test_a_new_code_replaces_the_previous_one(request_code, verify_code, monkeypatch):
     numbers = iter([111_111, 222_222])
     monkeypatch.setattr("secrets.randbelow", lambda _: next(numbers))
     request_code()
     request_code()
 
-    assert [verify("111111").status_code, verify("222222").status_code] == [400, 200]
+    assert [verify_code("111111").status_code, verify_code("222222").status_code] == [400, 200]
 
 
 def test_sends_five_codes_an_hour_to_one_address(request_code):

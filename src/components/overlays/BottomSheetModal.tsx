@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetView, useBottomSheetTimingConfigs } from '@gorhom/bottom-sheet';
 import { useRef, useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -64,6 +64,9 @@ export function BottomSheetModal({
             />
             <BottomSheet
               ref={sheetRef}
+              // A browser scrolls the default clipping container when focus enters the sliding sheet.
+              detached={Platform.OS === 'web'}
+              enableOverDrag={false}
               enablePanDownToClose
               enableContentPanningGesture={false}
               animationConfigs={animationConfigs}
