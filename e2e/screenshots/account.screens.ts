@@ -86,3 +86,14 @@ captureScreen('settings-delete-account', ({ page }) =>
 );
 
 captureScreen('not-found', ({ page }) => openApp(page, getDemoAccount(), '/no-such-page'));
+
+captureScreen('storage-error', async ({ page }) => {
+  await configureApp(page);
+  await page.addInitScript(() => {
+    indexedDB.open = () => {
+      throw new DOMException('Storage is blocked', 'SecurityError');
+    };
+  });
+  await page.goto('/');
+  await page.getByText('Nie można otworzyć dziennika').waitFor();
+});

@@ -75,4 +75,5 @@ test('error-screen [pl]', async ({ page }) => {
 
   await expect(page.getByRole('button', { name: 'Uruchom ponownie' })).toBeVisible();
   await page.screenshot({ path: 'screenshots/error-screen.pl.png' });
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });

@@ -1,3 +1,4 @@
+import { addDays, getToday } from '../../src/core/dates';
 import {
   buildContractor,
   buildEntry,
@@ -9,10 +10,9 @@ import {
 import { captureScreen } from '../support/captureScreen';
 import { callApi, createAccount, openApp, putRecords } from '../support/fixtures';
 
-const DAY_MS = 86_400_000;
-
+/** 06:15 at the UTC offset of the test factories. */
 function getInstant(dayOffset: number) {
-  return new Date(Date.now() + dayOffset * DAY_MS).toISOString();
+  return `${addDays(getToday(), dayOffset)}T04:15:00.000Z`;
 }
 
 async function buildRegisteredProduct(account, name: string, labelValues) {
@@ -239,6 +239,7 @@ captureScreen('entry-detail-note', ({ page }) =>
 captureScreen('entry-mark-done-dialog', async ({ page }) => {
   await openOrchard(page, ({ plan }) => `/entries/${plan.id}`);
   await clickButton(page, 'Oznacz jako wykonany');
+  await page.getByRole('dialog').waitFor();
 });
 
 captureScreen('entry-cancel-dialog', async ({ page }) => {

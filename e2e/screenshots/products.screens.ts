@@ -162,3 +162,11 @@ captureScreen('product-picker-search', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Szukaj w moich i w rejestrze' }).fill('scor');
   await page.getByRole('button', { name: /^Scorpion 325 SC/ }).waitFor();
 });
+
+captureScreen('register-loading', async ({ page }) => {
+  await openApp(page, await createAccount(), '/products');
+  // A route that is never answered keeps the search pending.
+  await page.route('**/register?*', () => undefined);
+  await searchRegister(page, 'difeno');
+  await page.getByRole('progressbar', { name: 'Wczytywanie' }).waitFor();
+});

@@ -1,12 +1,16 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { Day, Time } from '@/src/core/dates';
 import { useFormatter } from '@/src/core/formatter';
 
 import { DateTimeInput } from './DateTimeInput';
 import type { FieldProps } from './Field';
+
+// Below this window width the friendly date wraps beside a time field.
+const FRIENDLY_DATE_MIN_WIDTH = 360;
 
 interface DateFieldProps extends FieldProps {
   value: Day;
@@ -17,9 +21,9 @@ interface DateFieldProps extends FieldProps {
 
 export function DateField({ isCompact, ...props }: DateFieldProps): ReactNode {
   const { formatDay, formatFriendlyDay } = useFormatter();
-  const displayValue = isCompact
-    ? formatDay(props.value, 'numeric')
-    : formatFriendlyDay(props.value);
+  const isNarrow = useWindowDimensions().width < FRIENDLY_DATE_MIN_WIDTH;
+  const displayValue =
+    isCompact || isNarrow ? formatDay(props.value, 'numeric') : formatFriendlyDay(props.value);
   return <DateTimeInput {...props} mode="date" displayValue={displayValue} icon={CalendarDays} />;
 }
 

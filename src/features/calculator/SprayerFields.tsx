@@ -42,7 +42,7 @@ export function SprayerFields({ form }: { form: EditorForm<CalculatorValues> }):
 
   return (
     <>
-      <FieldRow minWidth={96} weights={[8, 5, 2]}>
+      <FieldRow minWidth={96} weights={[4, 1, 0]}>
         <DecimalField
           label={t('calculator.area')}
           placeholder="0"
