@@ -67,7 +67,7 @@ def test_other_record_types_are_not_limited(device, trial_entries):
     assert device.put_record("plots", build_plot()).status_code == 200
 
 
-def test_accepts_a_refused_entry_after_subscribing(device, trial_entries, subscribe):
+def test_accepts_a_refused_entry_after_subscribing(device, trial_entries, activate_subscription):
     entry = build_entry()
     refusal = device.put_record("entries", entry)
 
@@ -76,13 +76,13 @@ def test_accepts_a_refused_entry_after_subscribing(device, trial_entries, subscr
     assert [refusal.status_code, device.put_record("entries", entry).status_code] == [402, 200]
 
 
-def test_the_limit_applies_again_after_expiry(device, trial_entries, subscribe):
+def test_the_limit_applies_again_after_expiry(device, trial_entries, activate_subscription):
     activate_subscription("-1 minute")
 
     assert device.put_record("entries", build_entry()).status_code == 402
 
 
-def test_an_expired_account_still_pulls_its_entries(device, trial_entries, subscribe):
+def test_an_expired_account_still_pulls_its_entries(device, trial_entries, activate_subscription):
     activate_subscription("-1 minute")
 
     page = device.pull_page()
