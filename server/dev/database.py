@@ -48,6 +48,13 @@ def prepare_database(database_url: str, *, drop_existing: bool = False) -> None:
 
 
 def drop_database(database_url: str) -> None:
-    name = sql.Identifier(get_database_name(database_url))
+    name = get_database_name(database_url)
     with connect_to_maintenance_database(database_url) as connection:
-        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
+        # WITH (FORCE) fails for an ordinary role while an autovacuum worker is connected. A plain
+        # DROP stops that worker itself, so only this role's connections are terminated here.
+        connection.execute(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+            " WHERE datname = %s AND usename = current_user",
+            [name],
+        )
+        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {}").format(sql.Identifier(name)))
