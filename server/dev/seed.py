@@ -75,7 +75,7 @@ async def insert_farm(session: AsyncSession, account: AccountRow, farm: Farm) ->
 
 async def seed_login(database: Database, login: Login) -> None:
     """Create the account of `login`. An existing account is left as it is."""
-    async with database.begin() as session:
+    async with database.begin_transaction() as session:
         if await find_account(session, login.email):
             return
         account = await create_account(session, login.email)

@@ -21,14 +21,14 @@ async def seed_register(database: Database, source_directory: Path | None) -> st
     """
     if source_directory:
         await import_if_not_current(database, resolve_directory(source_directory))
-    async with database.begin() as session:
+    async with database.begin_transaction() as session:
         edition = await ensure_edition(session)
     await update_label_links(database, FakeLabelSource())
     return f"Register: {edition.product_count} products, {edition.source} {edition.edition_date}"
 
 
 async def import_if_not_current(database: Database, directory: Path) -> None:
-    async with database.begin() as session:
+    async with database.begin_transaction() as session:
         edition = await find_edition(session)
     current_date = (
         edition.edition_date if edition and edition.source == RegisterSource.FULL else None

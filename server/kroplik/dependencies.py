@@ -36,7 +36,7 @@ DatabaseDep = Annotated[Database, Depends(get_database)]
 
 
 async def begin_transaction(database: DatabaseDep) -> AsyncIterator[AsyncSession]:
-    async with database.begin() as session:
+    async with database.begin_transaction() as session:
         yield session
 
 

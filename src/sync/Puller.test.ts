@@ -1,4 +1,5 @@
 import { buildContractor, buildEntry, buildPlot, buildTreatment } from '@/test/factories';
+import { listNotes, saveAndShare, saveNotes } from '@/test/sync/deviceActions';
 import { ModelServer } from '@/test/sync/ModelServer';
 import { TestDevice } from '@/test/sync/TestDevice';
 
@@ -11,21 +12,6 @@ beforeEach(async () => {
   phone = await TestDevice.start(server);
   laptop = await TestDevice.start(server);
 });
-
-async function saveAndShare(kind, record) {
-  await phone.save(kind, record);
-  await phone.synchronize();
-  await laptop.synchronize();
-  return phone.replica.view.get(kind, record.id);
-}
-
-function listNotes(entries) {
-  return entries.map((entry) => entry.notes).sort();
-}
-
-async function saveNotes(device, notesList) {
-  for (const notes of notesList) await device.save('entries', buildEntry({ notes }));
-}
 
 describe('pull', () => {
   beforeEach(async () => {
@@ -85,11 +71,11 @@ describe('pull', () => {
 
 describe('a server restored from a backup', () => {
   async function loseWritesOnServer() {
-    const entry = await saveAndShare('entries', buildEntry({ notes: 'old' }));
+    const entry = await saveAndShare(phone, laptop, 'entries', buildEntry({ notes: 'old' }));
     const backup = server.createBackup();
-    const plot = await saveAndShare('plots', buildPlot());
-    await saveAndShare('entries', { ...entry, notes: 'edited' });
-    await saveAndShare('entries', buildTreatment([plot], {}, { notes: 'created' }));
+    const plot = await saveAndShare(phone, laptop, 'plots', buildPlot());
+    await saveAndShare(phone, laptop, 'entries', { ...entry, notes: 'edited' });
+    await saveAndShare(phone, laptop, 'entries', buildTreatment([plot], {}, { notes: 'created' }));
     server.restoreBackup(backup);
   }
 
@@ -131,9 +117,14 @@ describe('a server restored from a backup', () => {
 
 describe('an offline spray whose quarter, plot and contractor were deleted and purged', () => {
   beforeEach(async () => {
-    const plot = await saveAndShare('plots', buildPlot({ name: 'Sad' }));
-    const quarter = await saveAndShare('plots', buildPlot({ name: 'Gala', parentId: plot.id }));
-    const contractor = await saveAndShare('contractors', buildContractor());
+    const plot = await saveAndShare(phone, laptop, 'plots', buildPlot({ name: 'Sad' }));
+    const quarter = await saveAndShare(
+      phone,
+      laptop,
+      'plots',
+      buildPlot({ name: 'Gala', parentId: plot.id }),
+    );
+    const contractor = await saveAndShare(phone, laptop, 'contractors', buildContractor());
     const overrides = { notes: 'offline', contractorId: contractor.id };
     await phone.save('entries', buildTreatment([quarter], {}, overrides));
     await laptop.delete('plots', plot);
@@ -161,7 +152,7 @@ describe('an offline spray whose quarter, plot and contractor were deleted and p
 });
 
 test('an entry that waits for a subscription is sent after its plot was purged', async () => {
-  const plot = await saveAndShare('plots', buildPlot());
+  const plot = await saveAndShare(phone, laptop, 'plots', buildPlot());
   await saveNotes(laptop, ['a', 'b', 'c']);
   await laptop.delete('plots', plot);
   await laptop.synchronize();

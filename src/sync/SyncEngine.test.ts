@@ -6,6 +6,7 @@ import {
   buildProductLine,
   buildTreatment,
 } from '@/test/factories';
+import { listNotes, saveAndShare, saveNotes } from '@/test/sync/deviceActions';
 import { ModelServer } from '@/test/sync/ModelServer';
 import { TestDevice } from '@/test/sync/TestDevice';
 
@@ -18,21 +19,6 @@ beforeEach(async () => {
   phone = await TestDevice.start(server);
   laptop = await TestDevice.start(server);
 });
-
-async function saveAndShare(kind, record) {
-  await phone.save(kind, record);
-  await phone.synchronize();
-  await laptop.synchronize();
-  return phone.replica.view.get(kind, record.id);
-}
-
-function listNotes(entries) {
-  return entries.map((entry) => entry.notes).sort();
-}
-
-async function saveNotes(device, notesList) {
-  for (const notes of notesList) await device.save('entries', buildEntry({ notes }));
-}
 
 describe('push', () => {
   test('keeps a record queued when its response is lost', async () => {
@@ -77,7 +63,7 @@ describe('push', () => {
   });
 
   test('reports a lost conflict on the losing device only', async () => {
-    const entry = await saveAndShare('entries', buildEntry());
+    const entry = await saveAndShare(phone, laptop, 'entries', buildEntry());
     await phone.save('entries', { ...entry, notes: 'earlier' });
     await laptop.save('entries', { ...entry, notes: 'later' });
 
@@ -89,7 +75,7 @@ describe('push', () => {
   });
 
   test('an edit from a device whose clock is a year slow wins over the version it changed', async () => {
-    const entry = await saveAndShare('entries', buildEntry({ notes: 'first' }));
+    const entry = await saveAndShare(phone, laptop, 'entries', buildEntry({ notes: 'first' }));
     laptop.clockOffsetMs = -365 * 86_400_000;
 
     await laptop.save('entries', { ...entry, notes: 'second' });
@@ -177,7 +163,12 @@ describe('refusals', () => {
   });
 
   test('discarding a refused edit shows the confirmed version again', async () => {
-    const contractor = await saveAndShare('contractors', buildContractor({ name: 'Nowak' }));
+    const contractor = await saveAndShare(
+      phone,
+      laptop,
+      'contractors',
+      buildContractor({ name: 'Nowak' }),
+    );
     await phone.save('contractors', { ...contractor, name: 'invalid' });
     await phone.synchronize();
 

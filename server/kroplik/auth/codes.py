@@ -81,7 +81,7 @@ async def send_code(
     client_hash = hash_value(settings, f"client:{get_client_key(client)}")
 
     # Commit before sending, so that a slow SMTP server holds no database connection.
-    async with database.begin() as session:
+    async with database.begin_transaction() as session:
         await check_rate_limit(
             session, SignInCodeRow.email, request.email, settings.codes_per_email_per_hour
         )
@@ -102,7 +102,7 @@ async def send_code(
         await mailer.send_email(build_code_email(request.email, code, request.language or "pl"))
     except MailError as error:
         # An unsent code does not count against the limits, unless it was already guessed at.
-        async with database.begin() as session:
+        async with database.begin_transaction() as session:
             await session.execute(
                 delete(SignInCodeRow).where(
                     SignInCodeRow.id == code_id, SignInCodeRow.attempt_count == 0

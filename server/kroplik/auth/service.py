@@ -10,7 +10,7 @@ from kroplik.settings import Settings
 
 async def sign_in(database: Database, settings: Settings, email: str, code: str) -> SignInResult:
     """Exchange `code` for a token. The first sign-in of `email` creates its account."""
-    async with database.begin() as session:
+    async with database.begin_transaction() as session:
         if await redeem_code(session, settings, email, code):
             account = await find_account(session, email) or await create_account(session, email)
             return SignInResult(

@@ -19,7 +19,7 @@ async def submit_store_purchase(
     verifier = services.store_verifiers.get_verifier(body.store)
     subscription = await verifier.verify_purchase(body.proof)
     await grant_subscription(database, verifier, subscription, account_id)
-    async with database.begin() as session:
+    async with database.begin_transaction() as session:
         return await get_entitlement(session, account_id)
 
 

@@ -99,7 +99,7 @@ async def grant_subscription(
     caller_id: UUID | None = None,
 ) -> None:
     """Record `subscription`, and acknowledge it to the store once that is committed."""
-    async with database.begin() as session:
+    async with database.begin_transaction() as session:
         owner_id = await record_subscription(session, subscription, caller_id)
     if owner_id is not None and subscription.needs_acknowledgement:
         await verifier.acknowledge_purchase(subscription)

@@ -72,7 +72,7 @@ class Database:
         self.snapshot_engine = self.engine.execution_options(isolation_level="REPEATABLE READ")
         self._create_session = async_sessionmaker(self.engine, expire_on_commit=False)
 
-    def begin(self) -> AbstractAsyncContextManager[AsyncSession]:
+    def begin_transaction(self) -> AbstractAsyncContextManager[AsyncSession]:
         """Open a transaction that commits on exit, and rolls back on an exception."""
         return self._create_session.begin()
 

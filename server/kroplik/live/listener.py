@@ -23,7 +23,7 @@ class ChangeListener:
         self._events_by_account: dict[str, set[asyncio.Event]] = {}
 
     @contextmanager
-    def subscribe(self, account_id: UUID) -> Iterator[asyncio.Event]:
+    def watch_account(self, account_id: UUID) -> Iterator[asyncio.Event]:
         """Yield an event that is set whenever the account changes."""
         event = asyncio.Event()
         events = self._events_by_account.setdefault(str(account_id), set())

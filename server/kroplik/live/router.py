@@ -41,7 +41,7 @@ async def send_changes(
     """Send "changed" now and after each change, until the client leaves or its token is revoked."""
     listener: ChangeListener = websocket.app.state.change_listener
     claims = await authenticate()
-    with listener.subscribe(claims.account_id) as change_event:
+    with listener.watch_account(claims.account_id) as change_event:
         disconnect_task = asyncio.create_task(wait_for_disconnect(websocket))
         disconnect_task.add_done_callback(lambda _: change_event.set())
         try:

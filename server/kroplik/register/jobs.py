@@ -38,7 +38,7 @@ async def import_register(
     """Replace the register with the workbooks in `directory`, in one transaction."""
     edition, report = read_edition(directory, report_progress, edition_date)
     report_progress(f"Saving {len(edition.products)} products and {report.use_row_count} uses")
-    async with database.begin() as session:
+    async with database.begin_transaction() as session:
         await lock_register(session)
         if not allow_shrink:
             _check_size(edition, await find_edition(session))

@@ -18,7 +18,7 @@ logger = logging.getLogger(__name__)
 
 async def load_label(database: Database, source: LabelSource | None, register_id: str) -> bytes:
     """Return the product's label from the cache, or download and cache it."""
-    async with database.begin() as session:
+    async with database.begin_transaction() as session:
         url = (await get_product_row(session, register_id)).label_source_url
         if url is None:
             raise ApiError(404, "label_not_found", f"No label is known for product {register_id}")
@@ -34,7 +34,7 @@ async def load_label(database: Database, source: LabelSource | None, register_id
         logger.warning("A label download failed: %s", error)
         raise ApiError(503, "label_unavailable", "The label could not be downloaded") from error
 
-    async with database.begin() as session:
+    async with database.begin_transaction() as session:
         await session.execute(
             insert(RegisterLabelRow)
             .values(source_url=url, content=content)
@@ -48,7 +48,7 @@ async def update_label_links(database: Database, source: LabelSource) -> int:
 
     A product for which `source` lists no label keeps its earlier link.
     """
-    async with database.begin() as session:
+    async with database.begin_transaction() as session:
         rows = await session.execute(
             select(RegisterProductRow.register_id, RegisterProductRow.name).where(
                 ~RegisterProductRow.is_withdrawn
@@ -59,7 +59,7 @@ async def update_label_links(database: Database, source: LabelSource) -> int:
     if not urls:
         return 0
 
-    async with database.begin() as session:
+    async with database.begin_transaction() as session:
         await lock_register(session)
         await session.execute(
             update(RegisterProductRow),

@@ -122,14 +122,14 @@ async def purge_deleted_records(database: Database) -> int:
         select(store.model.account_id).where(build_expiry_condition(store.model, cutoff))
         for store in RECORD_STORES
     ]
-    async with database.begin() as session:
+    async with database.begin_transaction() as session:
         await delete_expired_rows(session, now)
         account_ids = (await session.scalars(union(*account_queries))).all()
 
     purged_count = 0
     for account_id in account_ids:
         # One transaction an account keeps each account lock short.
-        async with database.begin() as session:
+        async with database.begin_transaction() as session:
             purged_count += await purge_account(session, account_id, cutoff)
     logger.info("Purge finished", extra={"fields": {"purgedCount": purged_count}})
     return purged_count

@@ -31,7 +31,7 @@ def test_shows_dose_figures_as_text(get_product):
 
 def test_concurrent_first_requests_load_the_starter_register_once(settings):
     async def get_import_id(database):
-        async with database.begin() as session:
+        async with database.begin_transaction() as session:
             return (await ensure_edition(session)).import_id
 
     async def get_import_ids(database):
