@@ -5,22 +5,27 @@ const TAB_PATHNAMES = ['/', '/calendar', '/fields', '/products', '/more'];
 let registration: ServiceWorkerRegistration | undefined;
 /** A newer release's worker has taken over, at this tab's request or another's. */
 let isPageOutdated = false;
+let inputEventCount = 0;
 
 function activateWaitingRelease(): void {
   if (isPageOutdated) return location.reload();
   if (!registration?.waiting) return;
-  navigator.serviceWorker.addEventListener('controllerchange', () => location.reload());
+  // The browser may delay the activation. By then a form may be open, so the reload is left to the
+  // next tab switch.
+  const requestInputEventCount = inputEventCount;
+  navigator.serviceWorker.addEventListener('controllerchange', () => {
+    if (inputEventCount === requestInputEventCount) location.reload();
+  });
   registration.waiting.postMessage({ type: 'SKIP_WAITING' });
 }
 
 async function registerServiceWorker(scriptUrl: string, signal: AbortSignal): Promise<void> {
   const { serviceWorker } = navigator;
-  let hasUserActed = false;
   for (const eventName of ['pointerdown', 'keydown']) {
-    addEventListener(eventName, () => (hasUserActed = true), { capture: true, once: true });
+    addEventListener(eventName, () => (inputEventCount += 1), { capture: true, signal });
   }
   registration = await serviceWorker.register(scriptUrl);
-  if (!hasUserActed) activateWaitingRelease();
+  if (inputEventCount === 0) activateWaitingRelease();
 
   let isControlled = serviceWorker.controller !== null;
   serviceWorker.addEventListener(
